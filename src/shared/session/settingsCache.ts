@@ -1,0 +1,35 @@
+import { DEFAULT_SETTINGS } from '@guidetally/domain/records/defaults';
+import { SETTINGS_ID } from '@guidetally/domain/records/schemas';
+import type { SettingsFields } from '@guidetally/domain/records/types';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { findLiveRecord } from '../database/record.repository';
+import type { SyncContext } from '../sync/syncEngine';
+import { reportError } from '../utils/async';
+import { getAccountKey, readJson, writeJson } from '../utils/storage';
+
+/**
+ * Keeps the account's settings ready for rendering. Until the database has the record, the copy in
+ * the key-value store or the defaults apply; neither is ever synced unless the guide edits it.
+ */
+export async function openSettingsCache({
+  database,
+  keyValueStore,
+  userId,
+  signal,
+}: SyncContext): Promise<StoreApi<SettingsFields>> {
+  const key = getAccountKey(userId, 'settings');
+  const cached = await readJson<SettingsFields>(keyValueStore, key);
+  const store = createStore(() => cached ?? DEFAULT_SETTINGS);
+
+  async function refreshSettings() {
+    const record = await database.read((reader) => findLiveRecord(reader, 'settings', SETTINGS_ID));
+    if (!record || signal.aborted) return;
+    const { currency, weekStart, guideName, paymentDetails } = record;
+    store.setState({ currency, weekStart, guideName, paymentDetails });
+    writeJson(keyValueStore, key, store.getState()).catch(reportError);
+  }
+
+  await refreshSettings();
+  database.subscribe(['settings'], () => void refreshSettings().catch(reportError));
+  return store;
+}
