@@ -1,0 +1,2 @@
+export { AgendaScreen } from './screens/AgendaScreen';
+export { FreeDaysScreen } from './screens/FreeDaysScreen';

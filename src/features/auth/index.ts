@@ -1,0 +1,3 @@
+export { ChangePasswordScreen } from './screens/ChangePasswordScreen';
+export { ForgotPasswordScreen } from './screens/ForgotPasswordScreen';
+export { SignInScreen } from './screens/SignInScreen';

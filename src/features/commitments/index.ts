@@ -1,0 +1,1 @@
+export { CommitmentEditorScreen } from './screens/CommitmentEditorScreen';

@@ -1,0 +1,2 @@
+export { OperatorEditorScreen } from './screens/OperatorEditorScreen';
+export { OperatorsScreen } from './screens/OperatorsScreen';

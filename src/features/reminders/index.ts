@@ -1,0 +1,2 @@
+export { useReminderSync } from './hooks/useReminderSync';
+export { RemindersScreen } from './screens/RemindersScreen';

@@ -1,0 +1,3 @@
+export { TemplateEditorScreen } from './screens/TemplateEditorScreen';
+export { TemplatePickerScreen } from './screens/TemplatePickerScreen';
+export { TemplatesScreen } from './screens/TemplatesScreen';

@@ -1,0 +1,1 @@
+export { TourEditorScreen } from './screens/TourEditorScreen';
