@@ -1,0 +1,3 @@
+export { ReviewFigures } from './components/ReviewFigures';
+export { ReviewList } from './components/ReviewList';
+export { ReviewEditorScreen } from './screens/ReviewEditorScreen';
