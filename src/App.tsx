@@ -7,6 +7,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 import { useStore } from 'zustand';
 import robotoBold from '../assets/fonts/Roboto-Bold.ttf';
 import robotoMedium from '../assets/fonts/Roboto-Medium.ttf';
@@ -69,6 +70,8 @@ export function startServices(ports: Ports): Services {
 /** Returns the root component for an entry point. The database opens while the fonts load. */
 export function createAppComponent(ports: Ports) {
   void SplashScreen.preventAutoHideAsync();
+  // Already on for phones. In a browser it takes inactive tabs out of the keyboard's reach.
+  enableScreens();
   const services = startServices(ports);
   return function Root() {
     return <App services={services} />;

@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { getDay } from 'date-fns/getDay';
@@ -105,7 +104,7 @@ export function shiftMinutes(wallClock: WallClock, minuteCount: number): WallClo
 }
 
 export function shiftDays(day: Day, dayCount: number): Day {
-  return toLocalDay(addDays(toLocalNoon(day), dayCount));
+  return getDayPart(shiftMinutes(getStartOfDay(day), dayCount * MINUTES_PER_DAY));
 }
 
 /** Moves by whole months, clamping to the last day of a shorter month. */

@@ -5,7 +5,7 @@ export interface Contact {
 }
 
 const EMAIL = /[\w.+-]{1,64}@[A-Za-z\d-]{1,63}(?:\.[A-Za-z\d-]{1,63})+/g;
-const PHONE = /\(?\+?\b\d(?:[ ./-]{0,3}\(?\d\)?){6,16}\b/g;
+const PHONE = /\(?\+?\b\d(?:[ ./-]?\(?\d\)?){6,16}\b/g;
 const DATE =
   /(?<![\d./-])(?:(?:19|20)\d\d([./-])\d\d?\1\d\d?|\d\d?([./-])\d\d?\2(?:19|20)?\d\d)(?![./-]?\d)/g;
 const TIME = /\b\d\d?:\d\d\b|(?<![\d.])\d\d?\.\d\d ?- ?\d\d?\.\d\d(?!\.?\d)/g;

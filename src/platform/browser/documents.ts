@@ -7,7 +7,6 @@ import { downloadFile } from './downloadFile';
 function printPage(html: string): Promise<void> {
   return new Promise((resolve) => {
     const frame = document.createElement('iframe');
-    frame.sandbox.add('allow-same-origin', 'allow-modals');
     frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
     frame.srcdoc = html;
     frame.onload = () => {

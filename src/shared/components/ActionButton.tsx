@@ -1,5 +1,4 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useColors } from '../design/theme';
 import { radius, sizes, spacing, type Colors } from '../design/tokens';
 import { AppIcon, type IconName } from './AppIcon';
@@ -45,7 +44,7 @@ export function ActionButton({
       style={[styles.button, surface, style]}
     >
       {isBusy ? (
-        <ActivityIndicator aria-hidden size={18} color={ink} />
+        <ActivityIndicator aria-hidden color={ink} />
       ) : (
         icon && <AppIcon name={icon} size={20} color={ink} />
       )}

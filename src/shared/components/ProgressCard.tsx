@@ -1,4 +1,5 @@
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native';
+import { useColors } from '../design/theme';
 import { AppText } from './AppText';
 import { Panel } from './layout/Panel';
 import { ScrollColumn } from './layout/ScrollColumn';
@@ -13,13 +14,14 @@ interface ProgressCardProps {
 
 /** Fills a screen while a long job runs. */
 export function ProgressCard({ title, detail, progress }: ProgressCardProps) {
+  const colors = useColors();
   return (
     <ScrollColumn>
       <Panel>
         {progress ? (
           <RatioBar label={title} {...progress} />
         ) : (
-          <ActivityIndicator size="large" aria-label={title} />
+          <ActivityIndicator size="large" color={colors.primary} aria-label={title} />
         )}
         <AppText variant="cardTitle" isCentered>
           {title}

@@ -12,18 +12,23 @@ interface SwipePagerProps {
   children: ReactNode;
 }
 
+/** A browser follows a mouse drag with a click, which would press the card under the pointer. */
+function suppressPendingClick() {
+  const stopClick = (event: Event) => event.stopPropagation();
+  window.addEventListener('click', stopClick, true);
+  setTimeout(() => window.removeEventListener('click', stopClick, true));
+}
+
 /** Lets its content follow a horizontal drag, and steps on release. Vertical drags still scroll. */
 export function SwipePager({ onStep, children }: SwipePagerProps) {
   const { width } = useWindowDimensions();
   const [offset] = useState(() => new Animated.Value(0));
-  const [isDragging, setIsDragging] = useState(false);
 
   const pan = Gesture.Pan()
     .withTestId('swipe')
     .runOnJS(true)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => setIsDragging(true))
     .onUpdate(({ translationX }) => offset.setValue(translationX))
     .onEnd(({ translationX, velocityX }, wasCompleted) => {
       const isFling = Math.abs(velocityX) > COMMIT_VELOCITY && velocityX * translationX > 0;
@@ -32,7 +37,7 @@ export function SwipePager({ onStep, children }: SwipePagerProps) {
         onStep(direction);
         offset.setValue(translationX + direction * width);
       }
-      setIsDragging(false);
+      if (Platform.OS === 'web') suppressPendingClick();
       Animated.timing(offset, {
         toValue: 0,
         duration: SETTLE_DURATION_MS,
@@ -43,14 +48,7 @@ export function SwipePager({ onStep, children }: SwipePagerProps) {
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View testID="swipe-area" collapsable={false} style={styles.viewport}>
-        {/* Without pointer events, a mouse drag does not also press the card under it. */}
-        <Animated.View
-          style={[
-            styles.page,
-            isDragging && styles.dragged,
-            { transform: [{ translateX: offset }] },
-          ]}
-        >
+        <Animated.View style={[styles.page, { transform: [{ translateX: offset }] }]}>
           {children}
         </Animated.View>
       </View>
@@ -61,5 +59,4 @@ export function SwipePager({ onStep, children }: SwipePagerProps) {
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
   page: { flex: 1 },
-  dragged: { pointerEvents: 'box-only' },
 });

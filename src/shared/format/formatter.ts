@@ -41,7 +41,11 @@ export function createFormatter(
   // Building an `Intl` formatter is slow, on Android especially, so each is built on first use.
   const getDayFormat = memoizeByKey(
     (style: DayStyle) =>
-      new Intl.DateTimeFormat(languageTag, { ...DAY_STYLES[style], timeZone: 'UTC' }),
+      new Intl.DateTimeFormat(languageTag, {
+        ...DAY_STYLES[style],
+        calendar: 'gregory',
+        timeZone: 'UTC',
+      }),
   );
   const getTimeFormat = memoizeByKey((hour: 'numeric' | '2-digit') => {
     const clockStyle =

@@ -102,7 +102,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         )}
         {!expiredAccount && (
           <>
-            <AppText isMuted isCentered style={styles.switchPrompt}>
+            <AppText isMuted isCentered>
               {isSigningUp ? 'Already have an account?' : 'New to Guidetally?'}
             </AppText>
             <ActionButton
@@ -123,9 +123,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingRight: spacing.lg,
-    paddingBottom: spacing.xl,
+    paddingBottom: spacing.md,
   },
   brandTexts: { flex: 1 },
   mark: { width: 80, height: 80 },
-  switchPrompt: { marginTop: spacing.lg },
 });

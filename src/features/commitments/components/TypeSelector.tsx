@@ -43,8 +43,14 @@ export function TypeSelector({ selected, onSelect }: TypeSelectorProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  options: { flexDirection: 'row', paddingVertical: spacing.lg },
-  option: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  options: { flexDirection: 'row', padding: spacing.sm },
+  option: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.card,
+  },
   circle: {
     width: 56,
     height: 56,

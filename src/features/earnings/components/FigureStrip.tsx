@@ -5,8 +5,8 @@ import { createThemedStyles } from '../../../shared/design/theme';
 import { radius, sizes, spacing, typography } from '../../../shared/design/tokens';
 import { useFormatter } from '../../../shared/hooks/useServices';
 
-/** The average width of an amount's characters in Roboto, as a share of the font size. */
-const CHARACTER_WIDTH_EM = 0.54;
+/** The width to allow for each character of an amount, as a share of the font size. */
+const CHARACTER_WIDTH_EM = 0.59;
 /** The page's gutters and the card's padding. */
 const HORIZONTAL_INSET = 4 * spacing.lg;
 

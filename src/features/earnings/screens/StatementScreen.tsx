@@ -1,27 +1,24 @@
 import { getDayPart, getMonthRange, shiftMonths, type DayRange } from '@guidetally/domain/calendar';
+import { isScheduledTour } from '@guidetally/domain/earnings/payments';
 import { buildStatement } from '@guidetally/domain/earnings/statement';
 import { useCallback, useState } from 'react';
 import { Platform } from 'react-native';
-import { AppText } from '../../../shared/components/AppText';
+import { CheckRow } from '../../../shared/components/form/CheckRow';
 import { findRangeError, RangeSection } from '../../../shared/components/form/RangeSection';
 import { BottomBar } from '../../../shared/components/layout/BottomBar';
-import { LongSection } from '../../../shared/components/layout/LongSection';
 import { Page } from '../../../shared/components/layout/Page';
 import { ScrollColumn } from '../../../shared/components/layout/ScrollColumn';
-import { Section, SectionBlock } from '../../../shared/components/layout/Section';
-import { WrapRow } from '../../../shared/components/layout/WrapRow';
-import { ListRow } from '../../../shared/components/ListRow';
+import { Section } from '../../../shared/components/layout/Section';
 import type { Reader } from '../../../shared/database/database';
-import { findToursInRange } from '../../../shared/database/entry.repository';
-import { describePayFormula, formatCount, joinDetails } from '../../../shared/format/phrases';
+import { formatCount } from '../../../shared/format/phrases';
 import { useAction } from '../../../shared/hooks/useAction';
 import { useLiveQuery } from '../../../shared/hooks/useLiveQuery';
-import { useToday } from '../../../shared/hooks/useNow';
+import { useNow } from '../../../shared/hooks/useNow';
 import { useFormatter, usePorts, useSettings } from '../../../shared/hooks/useServices';
-import { useAppNavigation, type ScreenProps } from '../../../shared/navigation/routes';
-import { FigureStrip } from '../components/FigureStrip';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { StatementPreview } from '../components/StatementPreview';
 import { useOperatorDebt } from '../hooks/useOperatorDebt';
-import type { OperatorDebt } from '../services/earnings.repository';
+import { findOperatorTours, type OperatorDebt } from '../services/earnings.repository';
 import { renderStatementHtml } from '../services/statementHtml';
 
 interface StatementBuilderProps {
@@ -31,12 +28,13 @@ interface StatementBuilderProps {
 }
 
 function StatementBuilder({ operatorId, operatorName, debt }: StatementBuilderProps) {
-  const navigation = useAppNavigation();
   const format = useFormatter();
   const settings = useSettings();
   const { documents } = usePorts();
   const { runAction, isRunning } = useAction('Couldn’t create the statement. Try again.');
-  const today = useToday();
+  const now = useNow();
+  const today = getDayPart(now);
+  const [includesScheduled, setIncludesScheduled] = useState(false);
 
   const owedRange = debt && { from: getMonthRange(getDayPart(debt.oldestStart)).from, to: today };
   const presets = {
@@ -47,21 +45,17 @@ function StatementBuilder({ operatorId, operatorName, debt }: StatementBuilderPr
   const [range, setRange] = useState<DayRange>(owedRange ?? presets['This month']);
   const error = findRangeError(range);
 
-  const findStatement = useCallback(
-    async (reader: Reader) =>
-      buildStatement(
-        error
-          ? []
-          : (await findToursInRange(reader, range)).filter(
-              (tour) => tour.operatorId === operatorId,
-            ),
-      ),
+  const findTours = useCallback(
+    async (reader: Reader) => (error ? [] : findOperatorTours(reader, operatorId, range)),
     [operatorId, range, error],
   );
-  const statement = useLiveQuery(['tours'], findStatement);
-  if (!statement) return null;
+  const tours = useLiveQuery(['tours'], findTours);
+  if (!tours) return null;
 
-  const { lines, totals } = statement;
+  const fullStatement = buildStatement(tours);
+  const givenStatement = buildStatement(tours.filter((tour) => !isScheduledTour(tour, now)));
+  const scheduledCount = fullStatement.lines.length - givenStatement.lines.length;
+  const statement = includesScheduled ? fullStatement : givenStatement;
   const sharePage = () =>
     documents.sharePage(
       renderStatementHtml(format, { ...settings, statement, operatorName, range, issuedOn: today }),
@@ -72,46 +66,18 @@ function StatementBuilder({ operatorId, operatorName, debt }: StatementBuilderPr
     <>
       <ScrollColumn>
         <RangeSection range={range} onChange={setRange} presets={presets} error={error} />
-        <Section label={`To ${operatorName}`}>
-          <SectionBlock>
-            <AppText isMuted>
-              <AppText variant="figureLarge">{format.formatAmount(totals.balance)}</AppText> balance
-              for {formatCount(lines.length, 'tour')}
-            </AppText>
-            <FigureStrip
-              isSmall
-              figures={[
-                { label: 'Pay', amount: totals.pay },
-                { label: 'Expenses', amount: totals.expenses },
-                { label: 'Collected', amount: totals.collected },
-              ]}
+        {scheduledCount > 0 && (
+          <Section>
+            <CheckRow
+              label={`Include ${formatCount(scheduledCount, 'scheduled tour')}`}
+              isChecked={includesScheduled}
+              onChange={setIncludesScheduled}
             />
-          </SectionBlock>
-          <ListRow
-            icon="bank-outline"
-            title={settings.guideName || 'Add your name and payment details'}
-            subtitle={settings.paymentDetails}
-            onPress={() => navigation.navigate('StatementDetails')}
-          />
-        </Section>
-        <LongSection
-          label="Balance by tour"
-          items={lines}
-          initialCount={15}
-          renderRow={({ tour, balance }) => (
-            <SectionBlock key={tour.id}>
-              <WrapRow isSpread>
-                <AppText variant="cardTitle">{tour.title}</AppText>
-                <AppText variant="figureSmall">{format.formatAmount(balance)}</AppText>
-              </WrapRow>
-              <AppText isMuted>
-                {joinDetails(format.formatDay(tour.date), describePayFormula(format, tour))}
-              </AppText>
-            </SectionBlock>
-          )}
-        />
+          </Section>
+        )}
+        <StatementPreview statement={statement} operatorName={operatorName} />
       </ScrollColumn>
-      {lines.length > 0 && (
+      {statement.lines.length > 0 && (
         <BottomBar
           label={Platform.OS === 'web' ? 'Print' : 'Share PDF'}
           icon="file-document-outline"

@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native';
 import { ListRow } from '../../../shared/components/ListRow';
 import { useAskQuestion } from '../../../shared/components/overlay/DialogProvider';
 import { useAction } from '../../../shared/hooks/useAction';
@@ -36,7 +36,7 @@ export function SignOutRow() {
     <ListRow
       icon="logout"
       title="Sign out"
-      trailing={isRunning && <ActivityIndicator aria-hidden size={20} />}
+      trailing={isRunning && <ActivityIndicator aria-hidden />}
       onPress={() => runAction(signOut)}
     />
   );

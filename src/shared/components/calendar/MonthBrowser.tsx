@@ -1,6 +1,7 @@
 import { getMonthRange, type Day } from '@guidetally/domain/calendar';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../design/tokens';
 import { useSchedules } from '../../hooks/useSchedules';
 import { MonthGrid } from './MonthGrid';
 import { MonthSelector } from './MonthSelector';
@@ -16,9 +17,13 @@ export function MonthBrowser({ initialMonth, ...gridProps }: MonthBrowserProps) 
   const [month, setMonth] = useState(initialMonth);
   const schedules = useSchedules(getMonthRange(month));
   return (
-    <View>
+    <View style={styles.browser}>
       <MonthSelector month={month} onChange={setMonth} />
       <MonthGrid month={month} schedules={schedules} {...gridProps} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  browser: { padding: spacing.xs },
+});
