@@ -6,7 +6,6 @@ import { createTombstone, mergePush } from '@guidetally/domain/sync/merge';
 import {
   getChangeKey,
   isRestoreDetected,
-  shouldRememberCursor,
   syncRequestSchema,
   type Change,
   type SyncResponse,
@@ -56,7 +55,7 @@ export function exchangeChanges(
   storeChanges(account, writes, now);
 
   const serverTime = new Date(hasMore ? pageEndStamp : account.syncStamp).toISOString();
-  if (deviceId && shouldRememberCursor(request, issuedCursor, serverTime))
+  if (deviceId && (since === null || serverTime > (issuedCursor ?? '')))
     account.issuedCursors.set(deviceId, serverTime);
   const pulled = page
     .map((row) => row.change)

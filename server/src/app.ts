@@ -1,11 +1,15 @@
 import { ApiError } from '@guidetally/domain/apiErrors';
-import compression from 'compression';
 import express, { type Express } from 'express';
 import { createAccountRouter } from './account/account.routes';
 import { createAuthRouter } from './auth/auth.routes';
 import type { ServerContext } from './context';
 import { handleError } from './http/handleError';
-import { createRequestLogger, createSecurityHeaders, disableCaching } from './http/middleware';
+import {
+  createCompression,
+  createRequestLogger,
+  createSecurityHeaders,
+  disableCaching,
+} from './http/middleware';
 import { createWebAppRouter } from './http/webApp.routes';
 import { createPhotoRouter } from './photos/photos.routes';
 import { createSyncRouter } from './sync/sync.routes';
@@ -15,7 +19,7 @@ export function createApp(context: ServerContext, webDirectory?: string): Expres
   const app = express();
   app.set('trust proxy', context.config.trustedProxyCount);
   app.set('etag', false);
-  app.use(createRequestLogger(context.logger), createSecurityHeaders(), compression());
+  app.use(createRequestLogger(context.logger), createSecurityHeaders(), createCompression());
 
   app.get('/health', disableCaching, async (_request, response) => {
     await context.dataSource.query('SELECT 1').catch(() => {

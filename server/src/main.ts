@@ -1,3 +1,5 @@
+// Compiles each schema on first use. It must come before any module that defines one.
+import 'zod/compile';
 import { once } from 'node:events';
 import { resolve } from 'node:path';
 import { createApp } from './app';

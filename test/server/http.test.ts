@@ -114,7 +114,7 @@ describe('requests', () => {
   });
 
   test('compresses responses and sends security headers', async () => {
-    await user.pushChanges([buildChange('tours'), buildChange('tours')]);
+    await user.pushChanges(Array.from({ length: 10 }, () => buildChange('tours')));
     const { headers } = await sendRequest(server, 'POST', '/sync', {
       token,
       body: {},

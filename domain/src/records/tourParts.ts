@@ -35,10 +35,42 @@ export function getLatestStamp(stamps: TourStamps): Instant {
   return Object.values(stamps).reduce((latest, stamp) => (stamp > latest ? stamp : latest));
 }
 
-/** Completes a tour with everything derived: its pay figures and `updatedAt`. */
+/**
+ * Completes a tour with everything derived: its pay figures and `updatedAt`. The fixed key order
+ * gives equal tours equal JSON, and keeps related values together, where they compress best.
+ */
 export function buildTour(
   fields: TourFields & { id: string; deleted: boolean },
   stamps: TourStamps,
 ): Tour {
-  return { ...fields, ...derivePay(fields), stamps, updatedAt: getLatestStamp(stamps) };
+  const { payAmount, amountCollected, paymentStatus } = derivePay(fields);
+  return {
+    id: fields.id,
+    title: fields.title,
+    templateId: fields.templateId,
+    color: fields.color,
+    seriesId: fields.seriesId,
+    operatorId: fields.operatorId,
+    meetingPoint: fields.meetingPoint,
+    notes: fields.notes,
+    meetingTime: fields.meetingTime,
+    durationMin: fields.durationMin,
+    participants: fields.participants,
+    payType: fields.payType,
+    payRate: fields.payRate,
+    payAmount,
+    amountCollected,
+    amountReceived: fields.amountReceived,
+    paymentStatus,
+    bookingStatus: fields.bookingStatus,
+    cancellationFee: fields.cancellationFee,
+    expenses: fields.expenses,
+    expensesRepaid: fields.expensesRepaid,
+    tips: fields.tips,
+    deleted: fields.deleted,
+    date: fields.date,
+    lastPaidOn: fields.lastPaidOn,
+    updatedAt: getLatestStamp(stamps),
+    stamps,
+  };
 }

@@ -64,15 +64,3 @@ export function isRestoreDetected(request: SyncRequest, issuedCursor: Instant | 
   if (request.deviceId === undefined || request.since === null) return false;
   return issuedCursor === null || request.since > issuedCursor;
 }
-
-/**
- * True when `newCursor` replaces the one remembered for the device. Only a sync from the start
- * lowers it, so a request that timed out and is handled late does not look like a restore.
- */
-export function shouldRememberCursor(
-  request: SyncRequest,
-  issuedCursor: Instant | null,
-  newCursor: Instant,
-): boolean {
-  return request.since === null || issuedCursor === null || newCursor > issuedCursor;
-}

@@ -33,8 +33,11 @@ const AMOUNT_FIELDS: { [Table in TableName]?: readonly (keyof RecordByTable[Tabl
 function completeWireTour(parsed: z.output<typeof schemas.tourSchema>): Tour {
   const { stamps, updatedAt, amountCollected, amountReceived = amountCollected } = parsed;
   return stamps && updatedAt <= getLatestStamp(stamps)
-    ? buildTour({ ...parsed, amountReceived }, stamps)
-    : buildTour({ ...parsed, amountReceived: amountCollected }, createUniformStamps(updatedAt));
+    ? buildTour(Object.assign(parsed, { amountReceived }), stamps)
+    : buildTour(
+        Object.assign(parsed, { amountReceived: amountCollected }),
+        createUniformStamps(updatedAt),
+      );
 }
 
 const WIRE_SCHEMAS: { [Table in TableName]: z.ZodType<RecordByTable[Table]> } = {

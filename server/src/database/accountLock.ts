@@ -2,13 +2,16 @@ import { ApiError } from '@guidetally/domain/apiErrors';
 import type { EntityManager } from 'typeorm';
 import type { ServerContext } from '../context';
 
-/** A transaction that holds one account's row lock. */
-export interface LockedAccount {
+/** An account as of one sync stamp. Every change up to that stamp is committed. */
+export interface AccountSnapshot {
   manager: EntityManager;
   userId: string;
-  now: Date;
-  /** The account's latest sync stamp. `storeRecords` advances it. */
   syncStamp: number;
+}
+
+/** A transaction that holds one account's row lock. `storeRecords` advances its stamp. */
+export interface LockedAccount extends AccountSnapshot {
+  now: Date;
 }
 
 /** Runs `work` in a transaction that no other writer of the account can interleave with. */

@@ -1,3 +1,5 @@
+import { constants as zlibConstants } from 'node:zlib';
+import compression from 'compression';
 import type { Request, RequestHandler, Response } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
@@ -29,6 +31,14 @@ export function createSecurityHeaders(): RequestHandler {
         upgradeInsecureRequests: null,
       },
     },
+  });
+}
+
+/** Responses that fit a few packets go as they are, since compressing them only adds latency. */
+export function createCompression(): RequestHandler {
+  return compression({
+    threshold: '4kb',
+    brotli: { chunkSize: 256 * 1024, params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 5 } },
   });
 }
 

@@ -2,7 +2,7 @@ import { isTombstone, type TableName } from '@guidetally/domain/records/types';
 import type { Change, WireChange } from '@guidetally/domain/sync/protocol';
 import { fromWireChange, toWireChange } from '@guidetally/domain/sync/wire';
 import type { EntityManager } from 'typeorm';
-import type { LockedAccount } from '../database/accountLock';
+import type { AccountSnapshot, LockedAccount } from '../database/accountLock';
 
 const PAGE_ROW_LIMIT = 2000;
 const PAGE_BYTE_LIMIT = 2 * 1024 * 1024;
@@ -35,21 +35,22 @@ export async function findRecords(
 
 /** Returns the next page of records whose sync stamp is above `cursor`, in stamp order. */
 export function findRecordPage(
-  account: LockedAccount,
+  account: AccountSnapshot,
   cursor: number,
 ): Promise<SerializedRecord[]> {
   if (cursor >= account.syncStamp) return Promise.resolve([]);
   return account.manager.query(
     `SELECT table_name AS "table", id, sync_stamp AS "syncStamp", json
      FROM (
-       SELECT *, sum(octet_length(json)) OVER (ORDER BY sync_stamp) AS running_bytes
+       SELECT *, sum(octet_length(json)) OVER (ORDER BY sync_stamp ROWS UNBOUNDED PRECEDING) AS bytes
        FROM (
          SELECT table_name, id, sync_stamp, body::text AS json FROM records
-         WHERE user_id = $1 AND sync_stamp > $2 ORDER BY sync_stamp LIMIT ${PAGE_ROW_LIMIT}
+         WHERE user_id = $1 AND sync_stamp > $2 AND sync_stamp <= $3
+         ORDER BY sync_stamp LIMIT ${PAGE_ROW_LIMIT}
        ) AS candidates
      ) AS measured
-     WHERE running_bytes <= ${PAGE_BYTE_LIMIT} ORDER BY sync_stamp`,
-    [account.userId, cursor],
+     WHERE bytes <= ${PAGE_BYTE_LIMIT} ORDER BY sync_stamp`,
+    [account.userId, cursor, account.syncStamp],
   );
 }
 

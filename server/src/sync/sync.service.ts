@@ -4,16 +4,15 @@ import {
   getChangeKey,
   getRecordKey,
   isRestoreDetected,
-  shouldRememberCursor,
   type Change,
   type SyncRequest,
   type SyncResponse,
 } from '@guidetally/domain/sync/protocol';
 import { parseWireChanges, toWireChange } from '@guidetally/domain/sync/wire';
 import type { ServerContext } from '../context';
-import { withAccountLock, type LockedAccount } from '../database/accountLock';
+import { withAccountLock, type AccountSnapshot, type LockedAccount } from '../database/accountLock';
 import { findStoredPhotoIds } from '../photos/photoFile.repository';
-import { findIssuedCursor, saveIssuedCursor } from './device.repository';
+import { findSyncPosition, saveIssuedCursor } from './device.repository';
 import { findRecordPage, findRecords, storeRecords } from './record.repository';
 
 /** Merges and stores pushed changes, and returns the server's version of those that differ. */
@@ -36,35 +35,30 @@ function serializeResponse(
 }
 
 /** Handles one `POST /sync` and returns its response as JSON text. */
-export function synchronizeAccount(
+export async function synchronizeAccount(
   context: ServerContext,
   userId: string,
   request: SyncRequest,
 ): Promise<string> {
   const { since, deviceId } = request;
+  const { manager } = context.dataSource;
+  const { syncStamp, issuedCursor } = await findSyncPosition(manager, userId, deviceId);
+  if (since && isRestoreDetected(request, issuedCursor)) {
+    return serializeResponse([], { serverTime: since, hasMore: false, reset: true, rejected: [] });
+  }
   const { changes, rejected } = parseWireChanges(request.changes);
 
-  return withAccountLock(context, userId, async (account) => {
-    const issuedCursor = deviceId && since ? await findIssuedCursor(account, deviceId) : null;
-    if (since && isRestoreDetected(request, issuedCursor)) {
-      return serializeResponse([], {
-        serverTime: since,
-        hasMore: false,
-        reset: true,
-        rejected: [],
-      });
-    }
-
+  async function buildResponse(account: AccountSnapshot, storePush?: () => Promise<Change[]>) {
     // The page is read before the push is stored, so a device is not sent its own changes.
     const page = await findRecordPage(account, since ? Date.parse(since) : 0);
     const pageEndStamp = page.at(-1)?.syncStamp ?? account.syncStamp;
     const hasMore = pageEndStamp < account.syncStamp;
-    const corrections = await applyPush(account, changes);
+    const corrections = (await storePush?.()) ?? [];
 
-    const serverTime = new Date(hasMore ? pageEndStamp : account.syncStamp).toISOString();
-    if (deviceId && shouldRememberCursor(request, issuedCursor, serverTime)) {
-      await saveIssuedCursor(account, deviceId, serverTime);
-    }
+    const cursor = hasMore ? pageEndStamp : account.syncStamp;
+    const serverTime = new Date(cursor).toISOString();
+    if (deviceId && serverTime !== issuedCursor)
+      await saveIssuedCursor(account.manager, userId, request, cursor);
 
     const pushedKeys = new Set(changes.map(getChangeKey));
     const serializedChanges = page
@@ -72,5 +66,11 @@ export function synchronizeAccount(
       .map(({ table, json }) => `{"table":"${table}","record":${json}}`)
       .concat(corrections.map((change) => JSON.stringify(toWireChange(change))));
     return serializeResponse(serializedChanges, { serverTime, hasMore, reset: false, rejected });
-  });
+  }
+
+  // A pull needs no lock: it reads no further than a stamp that is already committed.
+  if (changes.length === 0) return buildResponse({ manager, userId, syncStamp });
+  return withAccountLock(context, userId, (account) =>
+    buildResponse(account, () => applyPush(account, changes)),
+  );
 }

@@ -1,11 +1,11 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import type { DatabaseFiles } from '../../shared/ports';
+import { PHONE_PRAGMAS } from './pragmas';
 
 export const phoneDatabaseFiles: DatabaseFiles = {
   async open(fileName) {
     const connection = await openDatabaseAsync(fileName);
-    // FULL flushes each commit, so a saved entry survives a battery that runs out.
-    await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+    await connection.execAsync(PHONE_PRAGMAS);
     return connection;
   },
   remove: (fileName) => deleteDatabaseAsync(fileName),

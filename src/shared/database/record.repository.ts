@@ -1,8 +1,11 @@
-import { indexById } from '@guidetally/domain/collections';
+import { indexById, splitIntoChunks } from '@guidetally/domain/collections';
 import type { RecordByTable, TableName } from '@guidetally/domain/records/types';
 import type { SqlValue } from '../ports';
 import type { Reader, Transaction } from './database';
 import { QUERY_COLUMNS } from './queryColumns';
+
+/** Well below SQLite's 32,766 parameters a statement. */
+const ROWS_PER_STATEMENT = 500;
 
 /** SQL that matches the ids in one JSON array parameter, which avoids SQLite's parameter limit. */
 export const ID_IN_LIST = 'id IN (SELECT value FROM json_each(?))';
@@ -63,29 +66,26 @@ export async function findLiveRecord<Table extends TableName>(
   return (await findLinkedRecords(reader, table, [id])).get(id);
 }
 
-/** Stores records in one statement, without queueing them for sync. */
+/** Stores records, without queueing them for sync. */
 export async function upsertRecords<Table extends TableName>(
   transaction: Transaction,
   table: Table,
   records: readonly RecordByTable[Table][],
 ): Promise<void> {
-  if (records.length === 0) return;
-  const columns = ['id', 'deleted', ...Object.keys(QUERY_COLUMNS[table]), 'body'];
+  const columns = ['deleted', 'body', ...Object.keys(QUERY_COLUMNS[table])];
   const getters = Object.values<(record: RecordByTable[Table]) => SqlValue>(QUERY_COLUMNS[table]);
-  const rows = records.map((record) => [
-    record.id,
-    record.deleted,
-    ...getters.map((getValue) => getValue(record)),
-    record,
-  ]);
-  await transaction.modifyRows(
-    table,
-    `INSERT INTO ${table} (${columns.join()})
-     SELECT ${columns.map((_, index) => `value ->> '$[${index}]'`).join()} FROM json_each(?) WHERE true
-     ON CONFLICT (id) DO UPDATE SET ${columns
-       .slice(1)
-       .map((column) => `${column} = excluded.${column}`)
-       .join()}`,
-    [JSON.stringify(rows)],
-  );
+  const placeholders = `(?${',?'.repeat(columns.length)})`;
+  for (const chunk of splitIntoChunks(records, ROWS_PER_STATEMENT)) {
+    const params: SqlValue[] = [];
+    for (const record of chunk) {
+      params.push(record.id, Number(record.deleted), JSON.stringify(record));
+      for (const getValue of getters) params.push(getValue(record));
+    }
+    await transaction.modifyRows(
+      table,
+      `INSERT INTO ${table} (id, ${columns.join()}) VALUES ${chunk.map(() => placeholders).join()}
+       ON CONFLICT (id) DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join()}`,
+      params,
+    );
+  }
 }

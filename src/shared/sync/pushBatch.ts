@@ -14,8 +14,6 @@ export interface PushBatch {
   lastSequence: number;
 }
 
-export const EMPTY_BATCH: PushBatch = { changes: [], lastSequence: 0 };
-
 /**
  * Reads the oldest queued changes that fit one request. Each failed sync shrinks the batch, so
  * that a weak signal can still carry it within the timeout.

@@ -8,9 +8,10 @@ import {
   type RecordStore,
 } from '../database/recordWriter';
 import type { KeyValueStore } from '../ports';
+import { doNothing, yieldToEventLoop } from '../utils/async';
 import { applyResponse } from './applyResponse';
 import { loadCursor, saveCursor } from './cursor';
-import { EMPTY_BATCH, readPushBatch } from './pushBatch';
+import { readPushBatch, type PushBatch } from './pushBatch';
 
 export interface SyncContext extends RecordStore {
   userId: string;
@@ -35,42 +36,60 @@ function restartFromScratch({ database, createId }: SyncContext): Promise<void> 
   });
 }
 
-/** Exchanges changes until both sides have everything. It can be interrupted between any two steps. */
-export async function synchronize(
+/** Sends `batch`, then stores each page of the answer while the next one downloads. */
+async function exchangeBatch(
   context: SyncContext,
-  { failureCount = 0, onReceived }: SyncOptions = {},
-): Promise<void> {
+  batch: PushBatch,
+  { onReceived }: SyncOptions,
+): Promise<'delivered' | 'paged' | 'reset' | 'aborted'> {
   const { database, backend, signal } = context;
-  const readNextBatch = () => database.read((reader) => readPushBatch(reader, failureCount));
-  let cursor = await loadCursor(context);
-  let batch = await readNextBatch();
+  const { deviceId, since, lastSyncAt } = await loadCursor(context);
+  let pendingResponse = backend.exchangeChanges({ changes: batch.changes, since, deviceId });
 
-  for (;;) {
-    const { deviceId, since } = cursor;
-    const response = await backend.exchangeChanges({ changes: batch.changes, since, deviceId });
-    if (signal.aborted) return;
-    if (response.reset) {
-      await restartFromScratch(context);
-      return synchronize(context, { failureCount, onReceived });
+  for (let pageIndex = 0; ; pageIndex += 1) {
+    const response = await pendingResponse;
+    if (signal.aborted) return 'aborted';
+    if (response.reset) return 'reset';
+
+    const { serverTime, hasMore } = response;
+    if (hasMore) {
+      pendingResponse = backend.exchangeChanges({ changes: [], since: serverTime, deviceId });
+      // A failure surfaces when the response is awaited, on the next turn.
+      pendingResponse.catch(doNothing);
+      await yieldToEventLoop();
     }
 
-    await database.write((transaction) => applyResponse(transaction, response, batch.lastSequence));
-    const lastSyncAt = response.hasMore ? cursor.lastSyncAt : context.getNow().toISOString();
-    cursor = { deviceId, since: response.serverTime, lastSyncAt };
-    await saveCursor(context, cursor);
+    const sentSequence = pageIndex === 0 ? batch.lastSequence : 0;
+    await database.write((transaction) => applyResponse(transaction, response, sentSequence));
+    await saveCursor(context, {
+      deviceId,
+      since: serverTime,
+      lastSyncAt: hasMore ? lastSyncAt : context.getNow().toISOString(),
+    });
     onReceived?.(response.changes.length);
-    if (response.hasMore) {
-      batch = EMPTY_BATCH;
-      continue;
-    }
+    if (!hasMore) return pageIndex === 0 ? 'delivered' : 'paged';
+  }
+}
 
-    // A batch leaves the queue only once a saved cursor covers it. Otherwise a server restored
-    // to just before the batch would accept the cursor, and the batch would be lost.
+/** Exchanges changes until both sides have everything. It can be interrupted between any two steps. */
+export async function synchronize(context: SyncContext, options: SyncOptions = {}): Promise<void> {
+  const { database } = context;
+  const readNextBatch = () =>
+    database.read((reader) => readPushBatch(reader, options.failureCount ?? 0));
+  let batch = await readNextBatch();
+  do {
+    const outcome = await exchangeBatch(context, batch, options);
+    if (outcome === 'aborted') return;
+    if (outcome === 'reset') {
+      await restartFromScratch(context);
+      return synchronize(context, options);
+    }
     await database.write(async (transaction) => {
-      await dequeueThrough(transaction, batch.lastSequence);
+      // A batch leaves the queue only under a saved cursor from its own response. Otherwise a
+      // server restored to just before it would accept the cursor, and the batch would be lost.
+      if (outcome === 'delivered') await dequeueThrough(transaction, batch.lastSequence);
       await restoreReferencedOperators(createRecordWriter(context, transaction));
     });
     batch = await readNextBatch();
-    if (batch.changes.length === 0) return;
-  }
+  } while (batch.changes.length > 0);
 }
