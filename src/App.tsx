@@ -2,10 +2,8 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import { useStore } from 'zustand';
@@ -15,9 +13,8 @@ import robotoRegular from '../assets/fonts/Roboto-Regular.ttf';
 import { SessionRoot } from './navigation/SessionRoot';
 import { createBackend } from './shared/api/createBackend';
 import { CrashBoundary } from './shared/components/CrashBoundary';
-import { buildMaterialTheme } from './shared/design/libraryThemes';
-import { ColorsContext } from './shared/design/theme';
-import { darkColors, fontFamilies, lightColors } from './shared/design/tokens';
+import { ThemeProvider } from './shared/design/ThemeProvider';
+import { fontFamilies } from './shared/design/tokens';
 import { ServicesContext, type Services } from './shared/hooks/useServices';
 import type { Ports } from './shared/ports';
 import { createSessionStore } from './shared/session/sessionStore';
@@ -34,8 +31,6 @@ interface AppProps {
 }
 
 export function App({ services }: AppProps) {
-  const colors = useColorScheme() === 'dark' ? darkColors : lightColors;
-  const materialTheme = useMemo(() => buildMaterialTheme(colors), [colors]);
   const [hasFonts, fontError] = useFonts(FONTS);
   const session = useStore(services.session.state);
   const isReady = (hasFonts || fontError !== null) && session.status !== 'loading';
@@ -44,16 +39,18 @@ export function App({ services }: AppProps) {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
+  // Rendering nothing yet leaves the thread free to start opening the database.
+  if (!isReady) return null;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
-          <ColorsContext value={colors}>
-            <PaperProvider theme={materialTheme}>
-              <StatusBar style="light" />
-              <CrashBoundary>{isReady && <SessionRoot session={session} />}</CrashBoundary>
-            </PaperProvider>
-          </ColorsContext>
+          <ThemeProvider>
+            <StatusBar style="light" />
+            <CrashBoundary>
+              <SessionRoot session={session} />
+            </CrashBoundary>
+          </ThemeProvider>
         </ServicesContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
@@ -67,7 +64,7 @@ export function startServices(ports: Ports): Services {
   return { ports, session, publicBackend: createBackend(ports.transport) };
 }
 
-/** Returns the root component for an entry point. The database opens while the fonts load. */
+/** Returns the root component for an entry point. */
 export function createAppComponent(ports: Ports) {
   void SplashScreen.preventAutoHideAsync();
   // Already on for phones. In a browser it takes inactive tabs out of the keyboard's reach.

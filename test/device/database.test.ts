@@ -88,7 +88,7 @@ describe('saving an editor', () => {
 
 describe('migrations', () => {
   const runMigrations = (store, migrations) =>
-    store.database.write((transaction) => migrateDatabase(transaction, migrations));
+    migrateDatabase(store.database, store.createId, migrations);
 
   test('leave no trace of a failed upgrade, so it can run again', async () => {
     const store = await createTestStore({ tours: [tour] });

@@ -18,7 +18,7 @@ export async function createSyncDevice(target, session) {
     lifetime,
     signal: lifetime.signal,
     userId: session.userId,
-    database: await openDatabase(ports, session.userId),
+    database: openDatabase(ports, session.userId),
     interceptRequest: (send) => send(),
     backend: createBackend(
       {

@@ -11,7 +11,7 @@ import { createTestDevice } from './testPorts';
 /** Opens a device database that holds `recordsByTable` as if they had been synced. */
 export async function createTestStore(recordsByTable = {}) {
   const { ports, clock } = createTestDevice();
-  const database = await openDatabase(ports, 'user');
+  const database = openDatabase(ports, 'user');
   await database.write(async (transaction) => {
     for (const [table, records] of Object.entries(recordsByTable))
       await upsertRecords(transaction, table, records);

@@ -90,7 +90,7 @@ describe.each(TARGETS)('two devices on %s', (_name, setUpTarget) => {
 
   test('a lost database starts from nothing, although its cursor survived', async () => {
     tablet.databases.clear();
-    tablet.database = await openDatabase(tablet, user.userId);
+    tablet.database = openDatabase(tablet, user.userId);
     await expectToursEverywhere([{ id: 'tour' }]);
   });
 

@@ -15,6 +15,8 @@ export interface Transaction extends Reader {
 }
 
 export interface Database {
+  /** Rejects when the database cannot be opened. Work requested earlier waits for it. */
+  opened: Promise<unknown>;
   /** Runs queries against committed data. No write starts until they finish. */
   read: <Result>(work: (reader: Reader) => Promise<Result>) => Promise<Result>;
   /** Runs `work` in a transaction. Writes run one at a time, in the order of the calls. */
@@ -26,11 +28,16 @@ export interface Database {
 }
 
 /** Wraps one SQLite connection with ordering, transactions and change events. */
-export function createDatabase(connection: SqlConnection): Database {
+export function createDatabase(
+  pendingConnection: SqlConnection | Promise<SqlConnection>,
+): Database {
+  const opened = Promise.resolve(pendingConnection);
   const subscriptions = new Set<{ tables: readonly LocalTable[]; listener: () => void }>();
-  const reader: Reader = { selectRows: (sql, params = []) => connection.getAllAsync(sql, params) };
-  let writesSettled = Promise.resolve();
-  let allSettled = Promise.resolve();
+  const reader: Reader = {
+    selectRows: async (sql, params = []) => (await opened).getAllAsync(sql, params),
+  };
+  let writesSettled = opened.then(doNothing, doNothing);
+  let allSettled = writesSettled;
 
   function runExclusively<Result>(work: () => Promise<Result>): Promise<Result> {
     const result = allSettled.then(work);
@@ -40,6 +47,7 @@ export function createDatabase(connection: SqlConnection): Database {
   }
 
   async function runTransaction<Result>(work: (transaction: Transaction) => Promise<Result>) {
+    const connection = await opened;
     const changedTables = new Set<LocalTable>();
     await connection.execAsync('BEGIN');
     try {
@@ -61,6 +69,7 @@ export function createDatabase(connection: SqlConnection): Database {
   }
 
   return {
+    opened,
     read(work) {
       const result = writesSettled.then(() => work(reader));
       allSettled = Promise.allSettled([allSettled, result]).then(doNothing);
@@ -78,6 +87,6 @@ export function createDatabase(connection: SqlConnection): Database {
       subscriptions.add(subscription);
       return () => subscriptions.delete(subscription);
     },
-    close: () => runExclusively(() => connection.closeAsync()),
+    close: () => runExclusively(async () => (await opened).closeAsync()),
   };
 }

@@ -1,4 +1,5 @@
-import type { Transaction } from './database';
+import type { Database } from './database';
+import { replaceDeviceId } from './device.repository';
 
 /**
  * Each entry upgrades the schema by one version. Append only: released entries never change.
@@ -71,17 +72,23 @@ export const MIGRATIONS: readonly string[] = [
   `,
 ];
 
-/** Applies the migrations that the database lacks, within the caller's transaction. */
+/** Applies the migrations that the database lacks, in one transaction. */
 export async function migrateDatabase(
-  transaction: Transaction,
+  database: Database,
+  createId: () => string,
   migrations = MIGRATIONS,
 ): Promise<void> {
-  const [row] = await transaction.selectRows<{ user_version: number }>('PRAGMA user_version');
+  const [row] = await database.read((reader) =>
+    reader.selectRows<{ user_version: number }>('PRAGMA user_version'),
+  );
   const version = row?.user_version ?? 0;
   if (version === migrations.length) return;
   if (version > migrations.length) {
     throw new Error(`Database version ${version} is newer than this app's ${migrations.length}.`);
   }
-  for (const migration of migrations.slice(version)) await transaction.executeScript(migration);
-  await transaction.executeScript(`PRAGMA user_version = ${migrations.length}`);
+  await database.write(async (transaction) => {
+    for (const migration of migrations.slice(version)) await transaction.executeScript(migration);
+    await transaction.executeScript(`PRAGMA user_version = ${migrations.length}`);
+    if (version === 0) await replaceDeviceId(transaction, createId());
+  });
 }

@@ -1,6 +1,5 @@
-import type { Ports } from '../ports';
+import type { Ports, SqlConnection } from '../ports';
 import { createDatabase, type Database } from './database';
-import { findDeviceId, replaceDeviceId } from './device.repository';
 import { migrateDatabase } from './migrations';
 
 /** The name stays short because SQLite in a browser limits paths to 64 characters. */
@@ -8,20 +7,20 @@ export function getDatabaseFileName(userId: string): string {
   return `${userId}.db`;
 }
 
-/** Opens a user's database, creating and migrating it as needed. */
-export async function openDatabase(
-  ports: Pick<Ports, 'databaseFiles' | 'createId'>,
-  userId: string,
-): Promise<Database> {
-  const database = createDatabase(await ports.databaseFiles.open(getDatabaseFileName(userId)));
+type OpeningPorts = Pick<Ports, 'databaseFiles' | 'createId'>;
+
+async function openMigratedConnection(ports: OpeningPorts, userId: string): Promise<SqlConnection> {
+  const connection = await ports.databaseFiles.open(getDatabaseFileName(userId));
   try {
-    await database.write(async (transaction) => {
-      await migrateDatabase(transaction);
-      if (!(await findDeviceId(transaction))) await replaceDeviceId(transaction, ports.createId());
-    });
+    await migrateDatabase(createDatabase(connection), ports.createId);
   } catch (error) {
-    await database.close();
+    await connection.closeAsync();
     throw error;
   }
-  return database;
+  return connection;
+}
+
+/** Returns a user's database at once, so that screens render while it opens and migrates. */
+export function openDatabase(ports: OpeningPorts, userId: string): Database {
+  return createDatabase(openMigratedConnection(ports, userId));
 }

@@ -1,13 +1,13 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 import { darkColors, fontFamilies, lightColors, type Colors } from './tokens';
 
-export function buildMaterialTheme(colors: Colors): MD3Theme {
+export function buildMaterialTheme(base: MD3Theme, colors: Colors): MD3Theme {
   const isDark = colors === darkColors;
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
   const inverse = isDark ? lightColors : darkColors;
   return {
     ...base,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: fontFamilies.regular, letterSpacing: 0 } }),
     colors: {
       ...base.colors,

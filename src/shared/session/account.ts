@@ -9,8 +9,9 @@ import { countQueuedChanges } from '../database/queue.repository';
 import { getPhotoDirectory } from '../photos/photoPaths';
 import { startPhotoTransfer, type PhotoContext } from '../photos/photoTransfer';
 import type { Ports } from '../ports';
-import { loadCursor } from '../sync/cursor';
+import { loadCursor, loadSavedCursor } from '../sync/cursor';
 import { startSyncScheduler, type SyncScheduler } from '../sync/syncScheduler';
+import { doNothing } from '../utils/async';
 import { removeAccountKeys, SESSION_KEY, writeJson } from '../utils/storage';
 import { openSettingsCache } from './settingsCache';
 
@@ -59,7 +60,7 @@ export async function openAccount(
   }
 
   const backend = createBackend(ports.transport, { getTokens: () => tokens, saveTokens });
-  const database = await openDatabase(ports, userId);
+  const database = openDatabase(ports, userId);
   const context = {
     userId,
     backend,
@@ -70,11 +71,17 @@ export async function openAccount(
     createId,
     signal,
   };
-  const [settings, { lastSyncAt }] = await Promise.all([
+  const [settings, savedCursor] = await Promise.all([
     openSettingsCache(context),
-    loadCursor(context),
+    loadSavedCursor(context),
   ]);
-  const sync = startSyncScheduler(context, { ...ports, lastSyncAt, onAccountDeleted });
+  const sync = startSyncScheduler(context, {
+    ...ports,
+    lastSyncAt: savedCursor?.lastSyncAt ?? null,
+    onAccountDeleted,
+  });
+  // A lost database turns the next sync into a first one, whatever the saved cursor says.
+  loadCursor(context).then(({ lastSyncAt }) => sync.status.setState({ lastSyncAt }), doNothing);
   const transferPhotos = startPhotoTransfer(context, sync);
   return {
     ...context,

@@ -63,16 +63,21 @@ export function createSessionStore(ports: Ports): SessionStore {
     });
   }
 
-  function restoreSession() {
+  async function restoreSession() {
     const handleAccountDeleted = () =>
       void closeAccount({ wasAccountDeleted: true }).catch(reportError);
-    return runTransition(async () => {
+    await runTransition(async () => {
       const session = await readJson<CachedSession>(ports.keyValueStore, SESSION_KEY);
       if (!session) return { status: 'signedOut', wasAccountDeleted: false };
       return {
         status: 'signedIn',
         account: await openAccount(ports, session, handleAccountDeleted),
       };
+    });
+    const account = getAccount();
+    await account?.database.opened.catch((error: unknown) => {
+      account.stop();
+      setState({ status: 'failed', error });
     });
   }
 

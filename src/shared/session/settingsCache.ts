@@ -2,9 +2,10 @@ import { DEFAULT_SETTINGS } from '@guidetally/domain/records/defaults';
 import { SETTINGS_ID } from '@guidetally/domain/records/schemas';
 import type { SettingsFields } from '@guidetally/domain/records/types';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { findLiveRecord } from '../database/record.repository';
 import type { SyncContext } from '../sync/syncEngine';
-import { reportError } from '../utils/async';
+import { doNothing, reportError } from '../utils/async';
 import { getAccountKey, readJson, writeJson } from '../utils/storage';
 
 /**
@@ -25,11 +26,14 @@ export async function openSettingsCache({
     const record = await database.read((reader) => findLiveRecord(reader, 'settings', SETTINGS_ID));
     if (!record || signal.aborted) return;
     const { currency, weekStart, guideName, paymentDetails } = record;
-    store.setState({ currency, weekStart, guideName, paymentDetails });
+    const settings = { currency, weekStart, guideName, paymentDetails };
+    if (shallow(settings, store.getState())) return;
+    store.setState(settings);
     writeJson(keyValueStore, key, store.getState()).catch(reportError);
   }
 
-  await refreshSettings();
-  database.subscribe(['settings'], () => void refreshSettings().catch(reportError));
+  const requestRefresh = () => void refreshSettings().catch(reportError);
+  database.opened.then(requestRefresh, doNothing);
+  database.subscribe(['settings'], requestRefresh);
   return store;
 }

@@ -17,14 +17,18 @@ export interface SyncCursor {
   lastSyncAt: Instant | null;
 }
 
-/** Reads the cursor. One that was saved for another copy of the database counts as none. */
-export async function loadCursor({
+/** Reads the cursor as it was saved, without checking that it belongs to the database. */
+export function loadSavedCursor({
   userId,
-  database,
   keyValueStore,
-}: CursorOwner): Promise<SyncCursor> {
-  const deviceId = await database.read(findDeviceId);
-  const saved = await readJson<SyncCursor>(keyValueStore, getAccountKey(userId, 'cursor'));
+}: CursorOwner): Promise<SyncCursor | null> {
+  return readJson(keyValueStore, getAccountKey(userId, 'cursor'));
+}
+
+/** Reads the cursor. One that was saved for another copy of the database counts as none. */
+export async function loadCursor(owner: CursorOwner): Promise<SyncCursor> {
+  const deviceId = await owner.database.read(findDeviceId);
+  const saved = await loadSavedCursor(owner);
   return saved && saved.deviceId === deviceId ? saved : { deviceId, since: null, lastSyncAt: null };
 }
 
