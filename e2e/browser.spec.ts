@@ -39,6 +39,15 @@ test('Back asks before it discards a form, each time', async ({ page, openApp })
   await expect(page).toHaveURL('/');
 });
 
+test('Back takes an open question along with its screen', async ({ page, openApp }) => {
+  await openApp([buildChange('tours')]);
+  await getTourCards(page).click();
+  await pressButton(page, 'Delete');
+  await expectText(page, 'Delete this tour?');
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('Reload stays on the screen, with a way back', async ({ page, openApp }) => {
   await openApp([buildChange('tours')]);
   await getTourCards(page).click();

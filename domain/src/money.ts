@@ -1,4 +1,5 @@
 import { LIMITS } from './limits';
+import { narrowFullWidth } from './text';
 
 /** An amount of money as integer hundredths of the currency unit. */
 export type Cents = number;
@@ -24,7 +25,7 @@ const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,' ])(?:\d{2,3}\1)*\d{3}$/;
 const SINGLE_GROUP = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
 function normalizeAmountText(text: string): string {
-  return text
+  return narrowFullWidth(text)
     .trim()
     .replace(SURROUNDING_CURRENCY_MARK, '')
     .trim()

@@ -50,3 +50,8 @@ export function normalizeName(name: string): string {
 export function compareNames(left: { name: string }, right: { name: string }): number {
   return compareStrings(foldText(left.name), foldText(right.name));
 }
+
+/** Converts the full-width digits and signs of East Asian keyboards to ASCII. */
+export function narrowFullWidth(text: string): string {
+  return text.replace(/[\uFF01-\uFF5E]/g, (character) => character.normalize('NFKC'));
+}

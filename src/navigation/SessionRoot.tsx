@@ -49,11 +49,11 @@ function SignedInRoot() {
         <ClockProvider>
           <Portal.Host>
             <NoticeProvider>
-              <DialogProvider>
-                <NavigationRoot linking={SIGNED_IN_LINKING}>
+              <NavigationRoot linking={SIGNED_IN_LINKING}>
+                <DialogProvider>
                   <SignedInStack />
-                </NavigationRoot>
-              </DialogProvider>
+                </DialogProvider>
+              </NavigationRoot>
             </NoticeProvider>
           </Portal.Host>
         </ClockProvider>

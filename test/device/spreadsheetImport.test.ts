@@ -104,6 +104,14 @@ describe('reading', () => {
     expect(await previewCell(header, cell)).toMatchObject(expected);
   });
 
+  test('states the default of an empty cell, and the columns that it leaves out', async () => {
+    const { notes } = await previewFile(store, 'Date,Minutes,Weather\n2026-03-04,,Sun');
+    expect(notes).toEqual([
+      'Duration, where it is empty: 2 h.',
+      expect.stringContaining('Not imported: Weather'),
+    ]);
+  });
+
   test('follows a corrected column match', async () => {
     expect(
       await previewTours('A,B\n2026-03-04,Walk', { columns: { date: 0, title: 1 } }),

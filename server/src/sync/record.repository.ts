@@ -39,14 +39,15 @@ export function findRecordPage(
   cursor: number,
 ): Promise<SerializedRecord[]> {
   if (cursor >= account.syncStamp) return Promise.resolve([]);
+  // With `user_id = $1`, the planner underestimates a large account and sorts it for every page.
   return account.manager.query(
     `SELECT table_name AS "table", id, sync_stamp AS "syncStamp", json
      FROM (
        SELECT *, sum(octet_length(json)) OVER (ORDER BY sync_stamp ROWS UNBOUNDED PRECEDING) AS bytes
        FROM (
          SELECT table_name, id, sync_stamp, body::text AS json FROM records
-         WHERE user_id = $1 AND sync_stamp > $2 AND sync_stamp <= $3
-         ORDER BY sync_stamp LIMIT ${PAGE_ROW_LIMIT}
+         WHERE (user_id, sync_stamp) > ($1, $2) AND (user_id, sync_stamp) <= ($1, $3)
+         ORDER BY user_id, sync_stamp LIMIT ${PAGE_ROW_LIMIT}
        ) AS candidates
      ) AS measured
      WHERE bytes <= ${PAGE_BYTE_LIMIT} ORDER BY sync_stamp`,

@@ -1,5 +1,6 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { DatabaseLockedError, type DatabaseFiles } from '../../shared/ports';
+import { SHARED_PRAGMAS } from '../sqlitePragmas';
 
 /** Long enough for the previous page of a reload to release the lock. */
 const LOCK_TIMEOUT_MS = 2000;
@@ -23,8 +24,7 @@ export function createBrowserDatabaseFiles(): DatabaseFiles {
       // Asks the browser not to evict unsynced entries when the disk runs low.
       void navigator.storage.persist();
       const connection = await openDatabaseAsync(fileName);
-      // The browser's file pool has six slots, and temporary files would take some of them.
-      await connection.execAsync('PRAGMA temp_store = MEMORY');
+      await connection.execAsync(SHARED_PRAGMAS);
       return connection;
     },
     remove: (fileName) => deleteDatabaseAsync(fileName),

@@ -1,6 +1,6 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import type { DatabaseFiles } from '../../shared/ports';
-import { PHONE_PRAGMAS } from './pragmas';
+import { PHONE_PRAGMAS } from '../sqlitePragmas';
 
 export const phoneDatabaseFiles: DatabaseFiles = {
   async open(fileName) {

@@ -1,4 +1,5 @@
 import {
+  buildDay,
   getMonth,
   getMonthRange,
   getYear,
@@ -33,24 +34,26 @@ export function EarningsScreen() {
   const today = useToday();
   const [pickedMonth, setPickedMonth] = useState<Day | null>(null);
   const requestedMonth = pickedMonth ?? today;
+  const requestedYear = getYear(requestedMonth);
 
-  // The result carries its month, so figures never appear under another period's name.
+  // The result carries its year, so figures never appear under another period's name.
   const findEarnings = useCallback(
     async (reader: Reader) => {
       const [groups, debts, tentativeTours, operators] = await Promise.all([
-        findTourGroups(reader, getYearRange(requestedMonth), now),
+        findTourGroups(reader, getYearRange(buildDay(requestedYear, 1, 1)), now),
         findOperatorDebts(reader, now),
         findPastTentativeTours(reader, now, MAX_TENTATIVE_PROMPTS),
         findOperatorsById(reader),
       ]);
-      return { month: requestedMonth, groups, debts, tentativeTours, operators };
+      return { year: requestedYear, groups, debts, tentativeTours, operators };
     },
-    [requestedMonth, now],
+    [requestedYear, now],
   );
   const earnings = useLiveQuery(['tours', 'operators'], findEarnings);
   if (!earnings) return <Page title="Earnings" />;
 
-  const { month, groups, debts, tentativeTours, operators } = earnings;
+  const { year, groups, debts, tentativeTours, operators } = earnings;
+  const month = buildDay(year, getMonth(requestedMonth), 1);
   const monthGroups = groups.filter((group) => group.month === getMonth(month));
   return (
     <Page title="Earnings">
@@ -74,7 +77,7 @@ export function EarningsScreen() {
         />
         <PeriodSection
           testID="year-earnings"
-          title={String(getYear(month))}
+          title={String(year)}
           range={getYearRange(month)}
           groups={groups}
           operators={operators}

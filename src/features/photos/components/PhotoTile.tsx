@@ -14,13 +14,13 @@ interface PhotoTileProps extends PhotoItem {
   size: number;
 }
 
-export const PhotoTile = memo(function PhotoTile({ photo, tour, file, size }: PhotoTileProps) {
+export const PhotoTile = memo(function PhotoTile({ photo, tourTitle, file, size }: PhotoTileProps) {
   const navigation = useAppNavigation();
   const date = useFormatter().formatDay(photo.takenOn);
   return (
     <View style={{ width: size }}>
       <Tappable
-        aria-label={joinDetails('Photo', date, tour?.title, photo.caption)}
+        aria-label={joinDetails('Photo', date, tourTitle, photo.caption)}
         onPress={() => navigation.navigate('PhotoViewer', { id: photo.id })}
       >
         <PhotoThumbnail photo={photo} size={size} />
@@ -28,7 +28,7 @@ export const PhotoTile = memo(function PhotoTile({ photo, tour, file, size }: Ph
           {date}
         </AppText>
         <AppText variant="caption" isMuted numberOfLines={1}>
-          {tour?.title ?? 'No tour'}
+          {tourTitle ?? 'No tour'}
         </AppText>
       </Tappable>
       <View style={styles.badge}>

@@ -118,7 +118,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
               <AppText isCentered isCompact color={onSolid}>
                 {joinDetails(
                   formatDay(item.photo.takenOn),
-                  item.tour?.title,
+                  item.tourTitle,
                   item.file?.failureReason,
                 )}
               </AppText>

@@ -1,4 +1,4 @@
-import type { Photo, Tour } from '@guidetally/domain/records/types';
+import type { Photo } from '@guidetally/domain/records/types';
 import type { LocalTable, Reader } from '../../../shared/database/database';
 import { findPhotoFiles, type PhotoFile } from '../../../shared/database/photoFile.repository';
 import {
@@ -9,7 +9,7 @@ import {
 
 export interface PhotoItem {
   photo: Photo;
-  tour: Tour | undefined;
+  tourTitle: string | undefined;
   file: PhotoFile | undefined;
 }
 
@@ -32,7 +32,7 @@ async function toPhotoItems(reader: Reader, photos: Photo[]): Promise<PhotoItem[
   ]);
   return photos.map((photo) => ({
     photo,
-    tour: tours.get(photo.tourId),
+    tourTitle: tours.get(photo.tourId)?.title,
     file: files.get(photo.id),
   }));
 }

@@ -14,18 +14,18 @@ import { useAppNavigation } from '../../../shared/navigation/routes';
 import type { ReviewItem } from '../services/review.repository';
 import { Stars } from './Stars';
 
-function buildShareText({ review, tour }: ReviewItem, { formatDay }: Formatter): string {
+function buildShareText({ review, tourTitle }: ReviewItem, { formatDay }: Formatter): string {
   const stars = review.rating !== null && '★'.repeat(review.rating).padEnd(5, '☆');
   const attribution = joinDetails(
     review.reviewer,
     review.source,
-    tour?.title,
+    tourTitle,
     formatDay(review.date),
   );
   return [stars, review.text && `“${review.text}”`, attribution].filter(Boolean).join('\n');
 }
 
-export const ReviewCard = memo(function ReviewCard({ review, tour }: ReviewItem) {
+export const ReviewCard = memo(function ReviewCard({ review, tourTitle }: ReviewItem) {
   const navigation = useAppNavigation();
   const format = useFormatter();
   const shareText = useShareText();
@@ -40,14 +40,14 @@ export const ReviewCard = memo(function ReviewCard({ review, tour }: ReviewItem)
           {review.reviewer || 'Anonymous'}
         </AppText>
         <AppText isMuted>{joinDetails(review.source, format.formatDay(review.date))}</AppText>
-        {tour && <StatusPill tone="purple" label={tour.title} />}
+        {tourTitle !== undefined && <StatusPill tone="purple" label={tourTitle} />}
         {review.text !== '' && <AppText numberOfLines={12}>{review.text}</AppText>}
       </Tappable>
       <IconAction
         icon="share-variant-outline"
         label="Share review"
         style={styles.share}
-        onPress={() => shareText(buildShareText({ review, tour }, format))}
+        onPress={() => shareText(buildShareText({ review, tourTitle }, format))}
       />
     </Panel>
   );

@@ -1,10 +1,10 @@
-import type { Review, Tour } from '@guidetally/domain/records/types';
+import type { Review } from '@guidetally/domain/records/types';
 import type { Reader } from '../../../shared/database/database';
 import { findLinkedRecords, selectRecords } from '../../../shared/database/record.repository';
 
 export interface ReviewItem {
   review: Review;
-  tour: Tour | undefined;
+  tourTitle: string | undefined;
 }
 
 /** Returns the newest reviews with their tours. */
@@ -20,7 +20,7 @@ export async function findReviewItems(reader: Reader, limit: number): Promise<Re
     'tours',
     reviews.map(({ tourId }) => tourId),
   );
-  return reviews.map((review) => ({ review, tour: tours.get(review.tourId) }));
+  return reviews.map((review) => ({ review, tourTitle: tours.get(review.tourId)?.title }));
 }
 
 /** Unrated reviews are counted, and left out of the average. */

@@ -1,4 +1,5 @@
 import { AMOUNT_ERROR_MESSAGES, parseTypedAmount } from '@guidetally/domain/money';
+import { narrowFullWidth } from '@guidetally/domain/text';
 import { z } from 'zod';
 import type { DeviceLocale } from '../../ports';
 
@@ -14,6 +15,7 @@ export function createTextInput(fieldSchema: z.ZodType<string, string | undefine
 export function createIntegerInput(fieldSchema: z.ZodType<number, number>) {
   return z
     .string()
+    .transform(narrowFullWidth)
     .transform((text) => (/^\d+$/.test(text.trim()) ? Number(text) : NaN))
     .pipe(fieldSchema);
 }

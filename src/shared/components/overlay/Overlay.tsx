@@ -1,4 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useEffect, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Modal, Platform } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -31,10 +31,10 @@ function BrowserOverlay({ label, onDismiss, children }: OverlayProps) {
   );
 }
 
-/** Renders above the whole app until it is dismissed or its screen is left. */
+/** Renders above the whole app until it is dismissed or the screen changes. */
 export function Overlay(props: OverlayProps) {
-  const navigation = useContext(NavigationContext);
+  const navigation = useContext(NavigationContainerRefContext);
   const { onDismiss } = props;
-  useEffect(() => navigation?.addListener('blur', () => onDismiss()), [navigation, onDismiss]);
+  useEffect(() => navigation?.addListener('state', () => onDismiss()), [navigation, onDismiss]);
   return Platform.OS === 'web' ? <BrowserOverlay {...props} /> : <PhoneOverlay {...props} />;
 }

@@ -18,7 +18,8 @@ function proposeChoice({ start, durationMin, category, title }: CalendarEvent): 
   const statedType = COMMITMENT_TYPES.find((type) => type === category);
   if (statedType) return statedType;
   if (!start.isDate && durationMin <= LIMITS.maxDurationMin) return 'tour';
-  if (/\b(rest|off|holidays?|vacation)\b/i.test(title)) return 'rest';
+  if (/\b(rest|off|holidays?|vacation|ferie|riposo|repos|vacaciones)\b|urlaub|ferien/i.test(title))
+    return 'rest';
   return /\b(travel|flight|train)\b/i.test(title) ? 'travel' : 'personal';
 }
 

@@ -5,7 +5,7 @@ import {
   SUPPORTED_DAYS,
   type Day,
 } from '@guidetally/domain/calendar';
-import { foldText } from '@guidetally/domain/text';
+import { foldText, narrowFullWidth } from '@guidetally/domain/text';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
@@ -46,7 +46,7 @@ function toDay(yearText: string, month: number, dayOfMonth: number): Day | null 
 
 /** Reads a date in any usual spelling. `order` decides only numeric dates that end in the year. */
 export function parseDateCell(cell: string, order: DateOrder): Day | null {
-  const text = foldText(cell.trim().replace(TRAILING_TIME, '')).replace(
+  const text = foldText(narrowFullWidth(cell).trim().replace(TRAILING_TIME, '')).replace(
     /^(\d{4})(\d\d)(\d\d)$/,
     '$1-$2-$3',
   );

@@ -3,51 +3,18 @@ import { operatorSchema } from '@guidetally/domain/records/schemas';
 import type { OperatorFields } from '@guidetally/domain/records/types';
 import { foldText, normalizeName } from '@guidetally/domain/text';
 import { UserFacingError } from '../../../../shared/format/describeFailure';
-import { listFirstItems } from '../../../../shared/format/phrases';
 import { mapInSlices } from '../../../../shared/utils/async';
 import { deriveId } from '../deriveId';
-import type { Ambiguity, FileReading, ImportContext, ImportOptions } from '../importTypes';
-import { inferAmountGrouping } from './amountCells';
-import { DEFAULT_TITLE, type ColumnName } from './columns';
-import { inferDateOrder, parseDateCell } from './dateCells';
+import type { FileReading, ImportContext } from '../importTypes';
+import { DEFAULT_TITLE } from './columns';
+import { parseDateCell } from './dateCells';
 import type { SheetRow, SpreadsheetSource } from './parseSpreadsheet';
-import { isTickColumn, readBookingStatus, readRowPayment, readRowRate } from './rowPay';
+import { readBookingStatus, readRowPayment, readRowRate } from './rowPay';
 import { createRowReader, type RowReader, type SheetLayout } from './rowReader';
 import { readRowSchedule } from './rowSchedule';
+import { describeAssumptions, resolveLayout } from './sheetLayout';
 
-const AMOUNT_COLUMNS: ColumnName[] = [
-  'pay',
-  'rate',
-  'collected',
-  'cancellationFee',
-  'tips',
-  'expenses',
-  'expensesRepaid',
-];
 const TOTALS_WORD = /\b((sub)?total[es]?|sum|summe|gesamt|somme|suma)\b/;
-
-/** Works out what the columns hold. `layout` is null while an ambiguity is unanswered. */
-function resolveLayout(
-  { headers, rows, matchedColumns }: SpreadsheetSource,
-  options: ImportOptions,
-) {
-  const columns = options.columns ?? matchedColumns;
-  const listCells = (name: ColumnName) =>
-    columns[name] === undefined ? [] : rows.map(({ cells }) => cells[columns[name] ?? -1] ?? '');
-  const dates = inferDateOrder(listCells('date'));
-  const amounts = inferAmountGrouping(AMOUNT_COLUMNS.flatMap(listCells));
-
-  const ambiguities: Ambiguity[] = [];
-  if ('example' in dates) ambiguities.push({ kind: 'dateOrder', ...dates });
-  if ('example' in amounts) ambiguities.push({ kind: 'amountGrouping', ...amounts });
-  const dateOrder = 'order' in dates ? dates.order : options.dateOrder;
-  const isGroupedAmount = 'isGrouped' in amounts ? amounts.isGrouped : options.isGroupedAmount;
-  const isResolved = dateOrder !== null && isGroupedAmount !== null && columns.date !== undefined;
-  const layout: SheetLayout | null = isResolved
-    ? { headers, columns, dateOrder, isGroupedAmount }
-    : null;
-  return { layout, ambiguities, hasTickColumn: isTickColumn(listCells('collected')) };
-}
 
 function assertTourRow(cells: string[], row: RowReader, { headers, dateOrder }: SheetLayout): void {
   if (cells.slice(headers.length).some(Boolean)) {
@@ -81,15 +48,7 @@ export async function readSpreadsheet(
   };
   if (!layout) return reading;
 
-  const unusedHeaders = source.headers.filter(
-    (_, index) =>
-      !Object.values(layout.columns).includes(index) &&
-      source.rows.some(({ cells }) => cells[index]),
-  );
-  if (unusedHeaders.length > 0)
-    reading.notes.push(
-      `Not imported: ${listFirstItems(unusedHeaders, 10)}. You can match them under Columns.`,
-    );
+  reading.notes = describeAssumptions(source, layout.columns);
 
   const operatorsByName = new Map<string, OperatorFields & { id: string }>(
     operators.map((operator) => [normalizeName(operator.name), operator]),

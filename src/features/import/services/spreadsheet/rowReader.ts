@@ -1,4 +1,5 @@
 import { AMOUNT_ERROR_MESSAGES, type Cents } from '@guidetally/domain/money';
+import { narrowFullWidth } from '@guidetally/domain/text';
 import { UserFacingError } from '../../../../shared/format/describeFailure';
 import { parseAmountCell } from './amountCells';
 import { COLUMNS, type ColumnMapping, type ColumnName } from './columns';
@@ -39,7 +40,7 @@ export function createRowReader(
     advice: string,
   ): Value | undefined {
     const cell = readText(name);
-    return cell === '' ? undefined : (parseCell(cell) ?? rejectCell(name, advice));
+    return cell === '' ? undefined : (parseCell(narrowFullWidth(cell)) ?? rejectCell(name, advice));
   }
 
   function readAmount(name: ColumnName): Cents | undefined {
