@@ -6,6 +6,7 @@ import {
   expectTotals,
   fillFields,
   getButton,
+  getText,
   openTab,
   pressButton,
   saveEditor,
@@ -26,6 +27,8 @@ const JUNE = [
 ];
 
 const openOperator = (page) => pressButton(page.getByTestId('owed-now'), /Łódź/);
+
+const expectOwed = (page, amount) => expectText(getText(page, 'owed now').locator('..'), amount);
 
 async function openTourExtras(page, title) {
   await pressButton(page, title);
@@ -51,7 +54,7 @@ test.describe('with 14 unpaid tours in June', () => {
     await openTourExtras(page, /^Walk 2\./);
     await fillFields(page, { Expenses: '45,50', Tips: '33', Notes: 'Private' });
     await saveEditor(page);
-    await expectText(page, '€1,665.50 owed now');
+    await expectOwed(page, '€1,665.50');
 
     await pressButton(page, 'Statement');
     await pressButton(page, 'Add your name and payment details');
@@ -69,10 +72,10 @@ test.describe('with 14 unpaid tours in June', () => {
     await pressButton(page, 'Record payment');
     await fillFields(page, { Amount: '1.645,50' });
     await saveEditor(page);
-    await expectText(page, '€20.00 owed now');
+    await expectOwed(page, '€20.00');
     await expect(getButton(page, /^Walk /)).toHaveText(/Walk 14.*€100.00 of €120.00 collected/s);
     await pressButton(page, 'Undo');
-    await expectText(page, '€1,665.50 owed now');
+    await expectOwed(page, '€1,665.50');
   });
 
   test('settling everything takes three taps', async ({ page }) => {

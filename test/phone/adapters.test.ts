@@ -14,7 +14,16 @@ import { phonePhotoFiles } from '../../src/platform/phone/photoFiles';
 
 jest.mock('expo-document-picker');
 jest.mock('expo-image-picker');
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () => ({
+  SchedulableTriggerInputTypes: { CALENDAR: 'calendar', DATE: 'date' },
+  setNotificationHandler: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+}));
 jest.mock('expo-print');
 jest.mock('expo-sharing');
 jest.mock('expo-image-manipulator', () => ({

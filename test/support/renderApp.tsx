@@ -1,6 +1,5 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import { createApiUser } from '../../dev/scripts/apiClient';
 import { App, startServices } from '../../src/App';
 import { SESSION_KEY } from '../../src/shared/utils/storage';
@@ -49,12 +48,12 @@ export async function saveEditor() {
 
 /** Picks a local time such as `2027-07-20T12:00` in the platform's own picker. */
 export async function pickDateTime(label, localTime) {
-  const date = new Date(localTime);
+  const timestamp = new Date(localTime).getTime();
   if (Platform.OS === 'ios')
     return fireAndSettle(await screen.findByLabelText(label), 'change', {
-      nativeEvent: { timestamp: date.getTime() },
+      nativeEvent: { timestamp },
     });
-  const openPicker = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
+  NativeModules.RNCDatePicker.open.mockResolvedValue({ action: 'dateSetAction', timestamp });
+  NativeModules.RNCTimePicker.open.mockResolvedValue({ action: 'timeSetAction', timestamp });
   await pressButton(new RegExp(`^${label}: `));
-  await act(async () => openPicker.mock.lastCall[0].onValueChange({}, date));
 }

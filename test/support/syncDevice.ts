@@ -28,6 +28,7 @@ export async function createSyncDevice(target, session) {
       { getTokens: () => tokens, saveTokens: async (newTokens) => (tokens = newTokens) },
     ),
   };
+  await device.database.opened;
   return device;
 }
 

@@ -39,18 +39,23 @@ export function findRecordPage(
   cursor: number,
 ): Promise<SerializedRecord[]> {
   if (cursor >= account.syncStamp) return Promise.resolve([]);
-  // With `user_id = $1`, the planner underestimates a large account and sorts it for every page.
+  // Walks the index row by row. Given one large LIMIT and stale statistics, the planner would
+  // sort the whole account for every page.
   return account.manager.query(
-    `SELECT table_name AS "table", id, sync_stamp AS "syncStamp", json
-     FROM (
-       SELECT *, sum(octet_length(json)) OVER (ORDER BY sync_stamp ROWS UNBOUNDED PRECEDING) AS bytes
-       FROM (
+    `WITH RECURSIVE page (table_name, id, sync_stamp, json, row_count, byte_count) AS (
+       SELECT '' COLLATE "C", '' COLLATE "C", $2::bigint, '', 0, 0
+       UNION ALL
+       SELECT successor.*, row_count + 1, byte_count + octet_length(successor.json)
+       FROM page, LATERAL (
          SELECT table_name, id, sync_stamp, body::text AS json FROM records
-         WHERE (user_id, sync_stamp) > ($1, $2) AND (user_id, sync_stamp) <= ($1, $3)
-         ORDER BY user_id, sync_stamp LIMIT ${PAGE_ROW_LIMIT}
-       ) AS candidates
-     ) AS measured
-     WHERE bytes <= ${PAGE_BYTE_LIMIT} ORDER BY sync_stamp`,
+         WHERE user_id = $1 AND sync_stamp > 0 AND sync_stamp > page.sync_stamp
+         ORDER BY sync_stamp LIMIT 1
+       ) AS successor
+       WHERE successor.sync_stamp <= $3
+         AND row_count < ${PAGE_ROW_LIMIT} AND byte_count < ${PAGE_BYTE_LIMIT}
+     )
+     SELECT table_name AS "table", id, sync_stamp AS "syncStamp", json
+     FROM page WHERE row_count > 0 ORDER BY row_count`,
     [account.userId, cursor, account.syncStamp],
   );
 }

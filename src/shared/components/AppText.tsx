@@ -28,7 +28,9 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={
+        isCompact || variant === 'figureLarge' ? COMPACT_FONT_SCALE : undefined
+      }
       {...props}
       style={[
         styles.base,
@@ -44,7 +46,7 @@ export function AppText({
 
 const styles = StyleSheet.create({
   ...typography,
-  base: { flexShrink: 1, maxWidth: '100%' },
+  base: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centered: { textAlign: 'center' },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -1,4 +1,5 @@
 import { LIMITS } from '@guidetally/domain/limits';
+import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { createThemedStyles, useColors } from '../design/theme';
 import { radius, sizes, spacing, typography } from '../design/tokens';
@@ -7,14 +8,21 @@ import { IconAction } from './IconAction';
 
 interface SearchBoxProps {
   label: string;
-  query: string;
   onChange: (query: string) => void;
   autoFocus?: boolean;
 }
 
-export function SearchBox({ label, query, onChange, autoFocus }: SearchBoxProps) {
+/** Holds its own text, because a value passed through a portal lags and makes the cursor jump. */
+export function SearchBox({ label, onChange, autoFocus }: SearchBoxProps) {
   const colors = useColors();
   const styles = useStyles();
+  const [query, setQuery] = useState('');
+
+  function changeQuery(text: string) {
+    setQuery(text);
+    onChange(text);
+  }
+
   return (
     <View style={styles.box}>
       <AppIcon name="magnify" />
@@ -23,7 +31,7 @@ export function SearchBox({ label, query, onChange, autoFocus }: SearchBoxProps)
         placeholder={label}
         placeholderTextColor={colors.secondaryText}
         value={query}
-        onChangeText={onChange}
+        onChangeText={changeQuery}
         autoFocus={autoFocus}
         autoCorrect={false}
         autoCapitalize="none"
@@ -31,7 +39,7 @@ export function SearchBox({ label, query, onChange, autoFocus }: SearchBoxProps)
         maxLength={LIMITS.lineLength}
         style={styles.input}
       />
-      {query !== '' && <IconAction icon="close" label="Clear" onPress={() => onChange('')} />}
+      {query !== '' && <IconAction icon="close" label="Clear" onPress={() => changeQuery('')} />}
     </View>
   );
 }

@@ -13,7 +13,7 @@ export const sizes = {
   wideColumn: 1200,
 } as const;
 
-/** The largest text scale inside fixed-size chrome: headers, tabs and calendar cells. */
+/** The largest text scale for headers, tabs, calendar cells and the largest figures. */
 export const COMPACT_FONT_SCALE = 1.3;
 
 export const fontFamilies = {

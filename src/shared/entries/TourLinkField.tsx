@@ -55,7 +55,7 @@ function TourSheet({ onSelect, onDismiss }: TourSheetProps) {
     <Sheet
       title="Link a tour"
       onDismiss={onDismiss}
-      header={<SearchBox label="Search tours" query={query} onChange={setQuery} />}
+      header={<SearchBox label="Search tours" onChange={setQuery} />}
     >
       <ListRow icon="link-off" title="No tour" trailing={false} onPress={() => onSelect(null)} />
       {tours?.map((tour) => (

@@ -47,7 +47,8 @@ export class CreateSchema1799366400000 implements MigrationInterface {
         body json NOT NULL,
         PRIMARY KEY (user_id, table_name, id)
       );
-      CREATE INDEX records_by_sync_stamp ON records (user_id, sync_stamp);
+      -- The condition is always true. It keeps the planner from using this index to find an id.
+      CREATE INDEX records_by_sync_stamp ON records (user_id, sync_stamp) WHERE sync_stamp > 0;
       CREATE INDEX records_by_deletion ON records (user_id, deletion_received_at)
         WHERE deletion_received_at IS NOT NULL;
 

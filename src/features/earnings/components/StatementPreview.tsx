@@ -25,10 +25,10 @@ export function StatementPreview({
     <>
       <Section label={`To ${operatorName}`}>
         <SectionBlock>
-          <AppText isMuted>
-            <AppText variant="figureLarge">{format.formatAmount(totals.balance)}</AppText> balance
-            for {formatCount(lines.length, 'tour')}
-          </AppText>
+          <WrapRow>
+            <AppText variant="figureLarge">{format.formatAmount(totals.balance)}</AppText>
+            <AppText isMuted>balance for {formatCount(lines.length, 'tour')}</AppText>
+          </WrapRow>
           <FigureStrip
             isSmall
             figures={[

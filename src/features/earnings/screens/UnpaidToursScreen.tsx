@@ -6,6 +6,7 @@ import { BottomBar } from '../../../shared/components/layout/BottomBar';
 import { CardList } from '../../../shared/components/layout/CardList';
 import { Page } from '../../../shared/components/layout/Page';
 import { Panel } from '../../../shared/components/layout/Panel';
+import { WrapRow } from '../../../shared/components/layout/WrapRow';
 import { useShowNotice } from '../../../shared/components/overlay/NoticeProvider';
 import type { Reader } from '../../../shared/database/database';
 import { useAction } from '../../../shared/hooks/useAction';
@@ -36,9 +37,10 @@ export function UnpaidToursScreen({ navigation, route }: ScreenProps<'UnpaidTour
   const header = summary && (
     <Panel>
       <AppText variant="pageTitle">{summary.operatorName}</AppText>
-      <AppText isMuted>
-        <AppText variant="figureLarge">{formatAmount(summary.debt?.total ?? 0)}</AppText> owed now
-      </AppText>
+      <WrapRow>
+        <AppText variant="figureLarge">{formatAmount(summary.debt?.total ?? 0)}</AppText>
+        <AppText isMuted>owed now</AppText>
+      </WrapRow>
       {summary.debt && <DebtAges debt={summary.debt} />}
       <ActionButton
         label="Statement"

@@ -38,12 +38,7 @@ export function SearchScreen() {
     <Page
       title="Search"
       headerContent={
-        <SearchBox
-          label="Search"
-          autoFocus
-          query={search.query}
-          onChange={(query) => setSearch({ query })}
-        />
+        <SearchBox label="Search" autoFocus onChange={(query) => setSearch({ query })} />
       }
     >
       <ScrollColumn>

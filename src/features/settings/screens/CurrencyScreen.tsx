@@ -37,7 +37,7 @@ export function CurrencyScreen({ navigation }: ScreenProps<'Currency'>) {
   return (
     <Page
       title="Currency"
-      headerContent={<SearchBox label="Search currencies" query={query} onChange={setQuery} />}
+      headerContent={<SearchBox label="Search currencies" onChange={setQuery} />}
     >
       <CardList
         items={searchCurrencies(query, currentCode)}

@@ -66,7 +66,7 @@ export function SelectRow<Value>({
           onDismiss={closeSheet}
           header={
             options.length > MAX_OPTIONS_WITHOUT_SEARCH && (
-              <SearchBox label="Search" query={query} onChange={setQuery} />
+              <SearchBox label="Search" onChange={setQuery} />
             )
           }
           footer={actions?.map(({ label, onPress }, index) => (
