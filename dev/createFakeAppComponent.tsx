@@ -3,7 +3,6 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 import { createAppComponent } from '../src/App';
 import { createPlatformPorts } from '../src/platform/createPlatformPorts';
-import { doNothing } from '../src/shared/utils/async';
 import { createFakeBackend } from './fake/fakeBackend';
 import { FakePanel } from './FakePanel';
 import { createMemoryKeyValueStore } from './memoryKeyValueStore';
@@ -32,12 +31,6 @@ export function createFakeAppComponent() {
     transport,
     keyValueStore: createMemoryKeyValueStore(),
     databaseFiles: { open: () => openDatabaseAsync(':memory:'), remove: () => Promise.resolve() },
-    connectivity: {
-      subscribe(listener) {
-        listener(true);
-        return doNothing;
-      },
-    },
   });
 
   return function FakeRoot() {

@@ -41,6 +41,7 @@ export function setUpSession() {
     const device = createTestDevice({
       adapter(config) {
         requests.push({ ...config, sentAt: Date.now() });
+        if (!device.state.isOnline) return FAULTS['no connection'](config);
         return (faults[config.url] ?? fake.adapter)(config);
       },
     });

@@ -88,6 +88,14 @@ describe.each(TARGETS)('two devices on %s', (_name, setUpTarget) => {
     await expectToursEverywhere([{ title: 'After the backup' }]);
   });
 
+  test('a restored server does not bring back a purged tour', async () => {
+    const restoreBackup = await target.createBackup(user.userId);
+    await deleteAndPurgeTour();
+    await syncBoth();
+    await restoreBackup();
+    await expectToursEverywhere([]);
+  });
+
   test('a lost database starts from nothing, although its cursor survived', async () => {
     tablet.databases.clear();
     tablet.database = openDatabase(tablet, user.userId);

@@ -38,7 +38,7 @@ export function createSecurityHeaders(): RequestHandler {
 export function createCompression(): RequestHandler {
   return compression({
     threshold: '4kb',
-    brotli: { chunkSize: 256 * 1024, params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 5 } },
+    brotli: { chunkSize: 256 * 1024, params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 6 } },
   });
 }
 

@@ -15,7 +15,7 @@ export function registerServiceWorker(): void {
   });
   navigator.serviceWorker
     .register('/service-worker.js')
-    .then((registration) => (navigator.onLine ? registration.update() : undefined))
+    .then((registration) => registration.update())
     // Without a connection, the installed release keeps running.
     .catch(doNothing);
 }

@@ -96,8 +96,7 @@ export function startPhotoTransfer(
   }
 
   const transferPhotos = coalesceRuns(async () => {
-    const { isOnline, problem } = sync.status.getState();
-    if (signal.aborted || problem === 'expired' || (problem && !isOnline)) return;
+    if (signal.aborted || sync.status.getState().problem === 'expired') return;
     try {
       await uploadPendingPhotos();
       await removeDeletedPhotoFiles(context);

@@ -15,7 +15,6 @@ const MAX_RETRY_DELAY_MS = 120_000;
 export type SyncProblem = 'offline' | 'expired' | 'device';
 
 export interface SyncStatus {
-  isOnline: boolean;
   isSyncing: boolean;
   problem: SyncProblem | null;
   lastSyncAt: Instant | null;
@@ -50,13 +49,13 @@ function getRetryDelayMs(failureCount: number): number {
 export function startSyncScheduler(context: SyncContext, options: SchedulerOptions): SyncScheduler {
   const { database, signal } = context;
   const status = createStore<SyncStatus>(() => ({
-    isOnline: false,
     isSyncing: false,
     problem: null,
     lastSyncAt: options.lastSyncAt,
     receivedCount: 0,
   }));
   let failureCount = 0;
+  let wasOnline: boolean | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let writeTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -67,7 +66,7 @@ export function startSyncScheduler(context: SyncContext, options: SchedulerOptio
     if (problem === 'device') reportError(error);
     if (problem === 'expired') return;
     failureCount += 1;
-    retryTimer = setTimeout(syncIfOnline, getRetryDelayMs(failureCount));
+    retryTimer = setTimeout(requestSync, getRetryDelayMs(failureCount));
   }
 
   const syncNow = coalesceRuns(async () => {
@@ -93,24 +92,24 @@ export function startSyncScheduler(context: SyncContext, options: SchedulerOptio
     return true;
   });
 
-  function syncIfOnline() {
-    if (status.getState().isOnline) void syncNow();
+  function requestSync() {
+    void syncNow();
   }
 
   async function pushPendingWrites() {
     const hasWrites = (await database.read(countSendableChanges)) > 0;
-    if (hasWrites && status.getState().problem !== 'expired') syncIfOnline();
+    if (hasWrites && status.getState().problem !== 'expired') requestSync();
   }
 
   const subscriptions = [
-    options.subscribeToForeground(syncIfOnline),
+    options.subscribeToForeground(requestSync),
+    // The system's report only triggers a sync: it can say offline while the server is in reach.
     options.connectivity.subscribe((isOnline) => {
-      const wasOnline = status.getState().isOnline;
-      status.setState(({ problem }) => ({
-        isOnline,
-        problem: isOnline ? problem : (problem ?? 'offline'),
-      }));
-      if (!wasOnline) syncIfOnline();
+      if (isOnline === wasOnline) return;
+      wasOnline = isOnline;
+      failureCount = 0;
+      if (!isOnline) status.setState(({ problem }) => ({ problem: problem ?? 'offline' }));
+      requestSync();
     }),
     database.subscribe(['sync_queue'], () => {
       clearTimeout(writeTimer);
