@@ -4,7 +4,7 @@ import { createJpeg } from '../test/support/images';
 import { buildChange, TODAY } from '../test/support/records';
 import { expectText, openSetting, openTab, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { SCREEN_WALKS } from './support/screenWalks';
+import { SCREEN_FLOWS } from './support/screenFlows';
 
 const LONG_NAME =
   'Società Cooperativa delle Guide Turistiche Riunite della Costa e delle Isole Nord'.slice(0, 80);
@@ -17,13 +17,13 @@ const DISPLAYS = {
 };
 
 /** Returns the function that checks the current screen, and saves its screenshot in test-results/. */
-function createInspector(page, displayName, walkName) {
+function createInspector(page, displayName, flowName) {
   let screenCount = 0;
   return async (screenName) => {
     await page.waitForTimeout(ANIMATION_MS);
     screenCount += 1;
     await page.screenshot({
-      path: `test-results/screens/${displayName}/${walkName}-${String(screenCount).padStart(2, '0')}.png`,
+      path: `test-results/screens/${displayName}/${flowName}-${String(screenCount).padStart(2, '0')}.png`,
     });
     const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
     const findings = violations
@@ -37,8 +37,8 @@ for (const [displayName, display] of Object.entries(DISPLAYS)) {
   test.describe(`axe, ${displayName}`, () => {
     test.use(display);
 
-    for (const [walkName, walkScreens] of Object.entries(SCREEN_WALKS)) {
-      test(`finds nothing serious in ${walkName}`, async ({ page, openApp, user }) => {
+    for (const [flowName, visitScreens] of Object.entries(SCREEN_FLOWS)) {
+      test(`finds nothing serious in ${flowName}`, async ({ page, openApp, user }) => {
         const hillColors = ['#3F7D4E', '#A1662F', '#556B8D', '#7A8B2E'];
         for (const [index, hillColor] of hillColors.entries()) {
           await user.backend.uploadPhoto(
@@ -68,7 +68,7 @@ for (const [displayName, display] of Object.entries(DISPLAYS)) {
             buildChange('photos', { id: `photo-${index}`, tourId: 'long' }),
           ),
         ]);
-        await walkScreens(page, createInspector(page, displayName, walkName));
+        await visitScreens(page, createInspector(page, displayName, flowName));
       });
     }
 

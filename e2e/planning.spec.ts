@@ -118,6 +118,20 @@ for (const [answer, expected] of [
   });
 }
 
+test('"Save as template" keeps the form, and links the tour', async ({ page, openApp, user }) => {
+  await openApp([buildChange('operators'), buildChange('tours')]);
+  await getTourCards(page).click();
+  await fillFields(page, { 'Pay rate': '200' });
+  await pressButton(page, 'Save as template');
+  await selectRadio(page, 'Pink');
+  await pressButton(page, 'Save template');
+  await saveEditor(page);
+  await expectServerTours(user, [
+    { payAmount: 200, color: '#C2185B', templateId: expect.any(String) },
+  ]);
+  expect(await user.pullRecords('templates')).toMatchObject([{ name: 'Old Town', payRate: 200 }]);
+});
+
 test('a duplicate is unpaid', async ({ page, openApp, user }) => {
   await openApp([...BASICS, buildChange('tours', { amountReceived: 18_000, tips: 500 })]);
   await getTourCards(page).click();

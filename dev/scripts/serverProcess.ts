@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createTemporaryDatabase } from './postgres';
 
-export const BUILT_SERVER_ARGUMENTS = ['server/dist/main.js'];
+const BUILT_SERVER_ARGUMENTS = ['server/dist/main.js'];
 
 export interface ServerProcess {
   url: string;

@@ -46,7 +46,7 @@ export const buildWallClock = (day: Day, time: ClockTime): WallClock => `${day}T
 export const getStartOfDay = (day: Day) => buildWallClock(day, '00:00');
 export const getEndOfDay = (day: Day) => buildWallClock(day, '23:59');
 export const isClockTime = (text: string) => CLOCK_TIME_PATTERN.test(text);
-export const isDayInRange = (day: Day, range: DayRange) => day >= range.from && day <= range.to;
+const isDayInRange = (day: Day, range: DayRange) => day >= range.from && day <= range.to;
 
 /** True when `text` is an existing date within the supported years. */
 export function isSupportedDay(text: string): boolean {
@@ -93,7 +93,7 @@ export function toMinuteIndex(wallClock: WallClock): number {
 }
 
 /** The inverse of `toMinuteIndex`. */
-export function fromMinuteIndex(minuteIndex: number): WallClock {
+function fromMinuteIndex(minuteIndex: number): WallClock {
   const date = new Date(minuteIndex * MS_PER_MINUTE);
   const day = buildDay(date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate());
   return buildWallClock(day, toClockTime(date.getUTCHours() * 60 + date.getUTCMinutes()));

@@ -6,7 +6,7 @@ import { TODAY } from '../../test/support/records';
 
 export { expect };
 
-export const START_TIME = new Date(`${TODAY}T08:00:00+02:00`);
+const START_TIME = new Date(`${TODAY}T08:00:00+02:00`);
 
 /** Opens the app with a cached session of `user`, and waits for the first sync. */
 export async function openSignedIn(page, user) {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PhotoFigure, PhotoGallery, usePhotoIntake } from '../features/photos';
+import { PhotoFigure, PhotoGallery, usePhotoImport } from '../features/photos';
 import { ReviewFigures, ReviewList } from '../features/reviews';
 import { HeaderSegments } from '../shared/components/HeaderSegments';
 import { Page } from '../shared/components/layout/Page';
@@ -13,7 +13,7 @@ const TAB_CHOICES = [
 /** Joins two features under one header. A batch of photos goes on while Reviews is showing. */
 export function ReviewsAndPhotosScreen() {
   const [tab, setTab] = useState<'reviews' | 'photos'>('reviews');
-  const intake = usePhotoIntake();
+  const photoImport = usePhotoImport();
   return (
     <Page
       title="Reviews and photos"
@@ -33,7 +33,7 @@ export function ReviewsAndPhotosScreen() {
         </>
       }
     >
-      {tab === 'reviews' ? <ReviewList /> : <PhotoGallery intake={intake} />}
+      {tab === 'reviews' ? <ReviewList /> : <PhotoGallery photoImport={photoImport} />}
     </Page>
   );
 }

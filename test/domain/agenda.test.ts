@@ -71,6 +71,11 @@ describe('overlaps', () => {
     expect(areOverlapping(morningTour, other)).toBe(expected);
   });
 
+  test('marks each of many simultaneous tours without listing every pair', () => {
+    const { timedItems } = getSchedule(Array.from({ length: 500 }, () => buildTour()));
+    expect(timedItems.map(({ overlaps }) => overlaps.length)).toEqual(Array(500).fill(5));
+  });
+
   test('ignores two commitments at one time', () => {
     expect(areOverlapping(buildCommitment(), buildCommitment())).toBe(false);
   });

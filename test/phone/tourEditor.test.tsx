@@ -43,6 +43,16 @@ test('stores the date and time of the native pickers as wall-clock values', asyn
   ]);
 });
 
+test('opens for the reminder that launched the app', async () => {
+  await renderApp([], ({ ports }) => {
+    ports.notifications.subscribeToTaps = (listener) => {
+      listener('purged-tour');
+      return () => {};
+    };
+  });
+  await expectText('This was deleted.');
+});
+
 test('makes one tour from a double tap on Save', async () => {
   const { account } = await startNewTour();
   const saveButton = screen.getByRole('button', { name: 'Save' });

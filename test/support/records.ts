@@ -6,7 +6,7 @@ import { toWireChange } from '@guidetally/domain/sync/wire';
 
 /** A Wednesday. Tests set the clock to 08:00 on this day. */
 export const TODAY = '2027-07-14';
-export const BASE_STAMP = '2027-01-01T00:00:00.000Z';
+const BASE_STAMP = '2027-01-01T00:00:00.000Z';
 export const OPERATOR_ID = 'operator-1';
 
 export const DEFAULT_FIELDS = {

@@ -9,15 +9,16 @@ let services;
 afterEach(() => services?.session.state.getState().account?.stop());
 
 /** Renders the whole app, signed in to an account on the fake that holds `changes`. */
-export async function renderApp(changes = []) {
+export async function renderApp(changes = [], prepareDevice = () => {}) {
   const fake = createTestFake();
   const device = createTestDevice({ adapter: fake.adapter });
   const user = await createApiUser(device.ports.transport);
   await user.pushChanges(changes);
   device.storedItems.set(SESSION_KEY, JSON.stringify(await user.createSession()));
+  prepareDevice(device);
   services = startServices(device.ports);
   render(<App services={services} />);
-  await screen.findByTestId('swipe-area');
+  await screen.findByTestId('swipe-area', { includeHiddenElements: true });
   return { ...device, fake, user, account: services.session.state.getState().account };
 }
 

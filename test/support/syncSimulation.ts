@@ -8,7 +8,7 @@ import { wrapNodeSqlite } from '../../dev/scripts/nodeSqlite';
 import { createDatabase } from '../../src/shared/database/database';
 import { findSendableChanges } from '../../src/shared/database/queue.repository';
 import { saveRecords, writeRecords } from '../../src/shared/database/recordWriter';
-import { synchronize } from '../../src/shared/sync/syncEngine';
+import { synchronizeDevice } from '../../src/shared/sync/syncEngine';
 import { createSyncDevice, runBeforeNextResponse } from './syncDevice';
 import { addRecord, changeRecord, readRecord } from './testStore';
 
@@ -65,7 +65,7 @@ async function applyEdit(device, { table, id, changes }) {
 }
 
 /**
- * Plays `actions` on three devices, then lets them sync in peace. Returns every copy of the
+ * Plays `actions` on three devices, then lets them sync without faults. Returns every copy of the
  * account, every version that a device wrote, and the keys that were ever purged.
  */
 export async function runSyncSimulation(target, clockSkewsMs, actions) {
@@ -106,16 +106,16 @@ export async function runSyncSimulation(target, clockSkewsMs, actions) {
   let purgeCount = 0;
   const handlers = {
     edit: applyEdit,
-    sync: (device) => synchronize(device),
+    sync: (device) => synchronizeDevice(device),
     editDuringSync(device, action) {
       runBeforeNextResponse(device, () =>
         applyEdit(device, action).then(() => collectWrites(device)),
       );
-      return synchronize(device);
+      return synchronizeDevice(device);
     },
     loseReply(device) {
       runBeforeNextResponse(device, () => Promise.reject(new SimulatedFailure()));
-      return synchronize(device);
+      return synchronizeDevice(device);
     },
     async purge() {
       // Bounded, so that the simulated time stays within the refresh tokens' lifetime.
@@ -145,7 +145,7 @@ export async function runSyncSimulation(target, clockSkewsMs, actions) {
     await collectWrites(device);
   }
 
-  for (const device of [...devices, ...devices, ...devices]) await synchronize(device);
+  for (const device of [...devices, ...devices, ...devices]) await synchronizeDevice(device);
   const deviceCopies = devices.map(readDeviceCopy);
   for (const { sqlite } of devices) sqlite.close();
   return { serverCopy: await readServerCopy(), deviceCopies, writes, purgedKeys };

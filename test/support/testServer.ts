@@ -75,7 +75,7 @@ export function setUpServer(environment = {}, overrides = {}) {
 }
 
 /** Gives each test of the enclosing block an empty fake, with the same controls as a server. */
-export function setUpFake(options = {}) {
+function setUpFake(options = {}) {
   const target = {};
   beforeEach(() => void Object.assign(target, createFakeTarget(options)));
   return target;

@@ -68,12 +68,12 @@ describe('signing out', () => {
 describe('deleting the account', () => {
   beforeEach(() => addPhoto(app.getAccount(), IMAGE));
 
-  test('wipes this device', async () => {
+  test('removes the local copy', async () => {
     await app.session.deleteAccount();
     expect(countLocalItems()).toEqual([0, 0, 0]);
   });
 
-  test('wipes another device at its next sync', async () => {
+  test('removes another device’s copy at its next sync', async () => {
     await app.user.backend.deleteAccount();
     await advanceTime(2000);
     expect(countLocalItems()).toEqual([0, 0, 0]);

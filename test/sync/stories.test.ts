@@ -8,7 +8,7 @@ import {
 } from '../../src/shared/database/queue.repository';
 import { upsertRecords } from '../../src/shared/database/record.repository';
 import { addRecords, writeRecords } from '../../src/shared/database/recordWriter';
-import { synchronize } from '../../src/shared/sync/syncEngine';
+import { synchronizeDevice } from '../../src/shared/sync/syncEngine';
 import { buildTour, DEFAULT_FIELDS, OPERATOR_ID } from '../support/records';
 import { createSyncDevice, runBeforeNextResponse } from '../support/syncDevice';
 import { TARGETS } from '../support/testServer';
@@ -19,7 +19,7 @@ describe.each(TARGETS)('two devices on %s', (_name, setUpTarget) => {
   let user, phone, tablet;
 
   async function syncBoth() {
-    for (const device of [phone, tablet, phone]) await synchronize(device);
+    for (const device of [phone, tablet, phone]) await synchronizeDevice(device);
   }
 
   async function expectToursEverywhere(expected) {
@@ -31,7 +31,7 @@ describe.each(TARGETS)('two devices on %s', (_name, setUpTarget) => {
 
   async function deleteAndPurgeTour() {
     await changeRecord(phone, 'tours', 'tour', { deleted: true });
-    await synchronize(phone);
+    await synchronizeDevice(phone);
     target.clock.advanceBy(300 * MS_PER_DAY);
     await target.runPurge();
   }
@@ -83,7 +83,7 @@ describe.each(TARGETS)('two devices on %s', (_name, setUpTarget) => {
   test('a restored server gets back what its backup lacked', async () => {
     const restoreBackup = await target.createBackup(user.userId);
     await changeRecord(phone, 'tours', 'tour', { title: 'After the backup' });
-    await synchronize(phone);
+    await synchronizeDevice(phone);
     await restoreBackup();
     await expectToursEverywhere([{ title: 'After the backup' }]);
   });
@@ -117,7 +117,7 @@ describe.each(TARGETS)('two devices on %s', (_name, setUpTarget) => {
       await enqueueRecords(transaction, 'tours', ['bad']);
     });
     await addRecord(phone, 'operators', OPERATOR_ID);
-    await synchronize(phone);
+    await synchronizeDevice(phone);
     expect(await user.pullRecords('operators')).toHaveLength(1);
     expect(await phone.database.read((reader) => findRejectedChanges(reader, 9))).toMatchObject([
       { record: { id: 'bad' } },
@@ -129,9 +129,9 @@ describe.each(TARGETS)('two devices on %s', (_name, setUpTarget) => {
 
   test('a response that arrives after sign-out is dropped', async () => {
     await addRecord(tablet, 'reviews', 'review');
-    await synchronize(tablet);
+    await synchronizeDevice(tablet);
     runBeforeNextResponse(phone, () => phone.lifetime.abort());
-    await synchronize(phone);
+    await synchronizeDevice(phone);
     expect(await readLiveRecords(phone, 'reviews')).toEqual([]);
   });
 

@@ -8,6 +8,9 @@ import {
   type EntryTiming,
 } from './entries';
 
+/** More than a message names. Listing every pair would be quadratic on a day with many entries. */
+const MAX_OVERLAP_COUNT = 5;
+
 export type EntriesByDay = ReadonlyMap<Day, readonly Entry[]>;
 
 /** Lists each entry under every day of `range` on which it appears. */
@@ -35,12 +38,18 @@ export function areOverlapping(left: EntryTiming, right: EntryTiming): boolean {
   return leftInterval.start < rightInterval.end && rightInterval.start < leftInterval.end;
 }
 
-/** Returns the other entries that `entry` overlaps on `days`. */
+/** Returns up to `MAX_OVERLAP_COUNT` other entries that `entry` overlaps on `days`. */
 export function findOverlaps(
   entry: EntryTiming,
   entriesByDay: EntriesByDay,
   days = getEntryDays(entry),
 ): Entry[] {
-  const neighbors = new Set(listDays(days).flatMap((day) => entriesByDay.get(day) ?? []));
-  return [...neighbors].filter((other) => other !== entry && areOverlapping(entry, other));
+  const overlaps = new Set<Entry>();
+  for (const day of listDays(days)) {
+    for (const other of entriesByDay.get(day) ?? []) {
+      if (other !== entry && areOverlapping(entry, other)) overlaps.add(other);
+      if (overlaps.size === MAX_OVERLAP_COUNT) return [...overlaps];
+    }
+  }
+  return [...overlaps];
 }

@@ -1,5 +1,5 @@
 export { PhotoFigure } from './components/PhotoFigure';
 export { PhotoGallery } from './components/PhotoGallery';
-export { usePhotoIntake } from './hooks/usePhotoIntake';
+export { usePhotoImport } from './hooks/usePhotoImport';
 export { PhotoEditorScreen } from './screens/PhotoEditorScreen';
 export { PhotoViewerScreen } from './screens/PhotoViewerScreen';

@@ -14,13 +14,18 @@ import { selectRecords } from './record.repository';
 
 export type EntryTable = 'tours' | 'commitments';
 
-/** Returns the tours that start within `range`, in time order. */
-export function findToursInRange(reader: Reader, { from, to }: DayRange): Promise<Tour[]> {
+/** Returns the tours that start within `range`, in time order, of one operator or of all. */
+export function findToursInRange(
+  reader: Reader,
+  { from, to }: DayRange,
+  operatorId: string | null = null,
+): Promise<Tour[]> {
   return selectRecords(
     reader,
     'tours',
-    'WHERE deleted = 0 AND start BETWEEN ? AND ? ORDER BY start',
-    [getStartOfDay(from), getEndOfDay(to)],
+    `WHERE deleted = 0 AND start BETWEEN ? AND ? AND operatorId = coalesce(?, operatorId)
+     ORDER BY start`,
+    [getStartOfDay(from), getEndOfDay(to), operatorId],
   );
 }
 

@@ -1,6 +1,6 @@
 import { getEntryDays, getEntryTitle, type EntryTiming } from '@guidetally/domain/agenda/entries';
 import { Callout } from '../components/Callout';
-import { describeEntryTime, listFirstItems } from '../format/phrases';
+import { describeEntryTime, listOverlapNames } from '../format/phrases';
 import { useFormatter } from '../hooks/useServices';
 import { useOccurrences } from './useOccurrences';
 
@@ -18,6 +18,6 @@ export function OverlapWarning({ entryId, timing }: OverlapWarningProps) {
     .map((entry) => `${getEntryTitle(entry)} (${describeEntryTime(format, entry)})`);
   if (names.length === 0) return null;
   return (
-    <Callout tone="error" message={`Overlaps ${listFirstItems(names)}. You can still save.`} />
+    <Callout tone="error" message={`Overlaps ${listOverlapNames(names, 3)}. You can still save.`} />
   );
 }

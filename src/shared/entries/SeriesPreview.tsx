@@ -10,7 +10,7 @@ import { AppText } from '../components/AppText';
 import { Callout } from '../components/Callout';
 import { CheckRow } from '../components/form/CheckRow';
 import { SectionBlock } from '../components/layout/Section';
-import { formatCount, joinDetails, listFirstItems } from '../format/phrases';
+import { formatCount, joinDetails, listFirstItems, listOverlapNames } from '../format/phrases';
 import { useFormatter } from '../hooks/useServices';
 import { selectKeptOccurrences } from './series.service';
 import { useOccurrences } from './useOccurrences';
@@ -41,7 +41,7 @@ export function SeriesPreview({ timing, rule, payPerEntry, onSkipChange }: Serie
     .filter(({ overlaps }) => overlaps.length > 0)
     .map(
       ({ fields, overlaps }) =>
-        `${formatDay(getEntryDays(fields).from, 'dayMonth')} (${listFirstItems(overlaps.map(getEntryTitle), 1)})`,
+        `${formatDay(getEntryDays(fields).from, 'dayMonth')} (${listOverlapNames(overlaps.map(getEntryTitle), 1)})`,
     );
 
   return (

@@ -68,3 +68,8 @@ export function listFirstItems(items: readonly string[], maxCount = 3): string {
   const list = items.slice(0, maxCount).join(', ');
   return items.length > maxCount ? `${list} and ${items.length - maxCount} more` : list;
 }
+
+/** Names the first overlaps. It gives no count of the rest, since the search for them stops early. */
+export function listOverlapNames(names: readonly string[], maxCount: 1 | 2 | 3): string {
+  return names.slice(0, maxCount).join(', ') + (names.length > maxCount ? ' and more' : '');
+}

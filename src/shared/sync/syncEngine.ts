@@ -72,7 +72,10 @@ async function exchangeBatch(
 }
 
 /** Exchanges changes until both sides have everything. It can be interrupted between any two steps. */
-export async function synchronize(context: SyncContext, options: SyncOptions = {}): Promise<void> {
+export async function synchronizeDevice(
+  context: SyncContext,
+  options: SyncOptions = {},
+): Promise<void> {
   const { database } = context;
   const readNextBatch = () =>
     database.read((reader) => readPushBatch(reader, options.failureCount ?? 0));
@@ -82,7 +85,7 @@ export async function synchronize(context: SyncContext, options: SyncOptions = {
     if (outcome === 'aborted') return;
     if (outcome === 'reset') {
       await restartFromScratch(context);
-      return synchronize(context, options);
+      return synchronizeDevice(context, options);
     }
     await database.write(async (transaction) => {
       // A batch leaves the queue only under a saved cursor from its own response. Otherwise a

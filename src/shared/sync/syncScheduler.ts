@@ -5,7 +5,7 @@ import { ConnectionError } from '../api/backend';
 import { countSendableChanges } from '../database/queue.repository';
 import type { Ports, Unsubscribe } from '../ports';
 import { coalesceRuns, reportError } from '../utils/async';
-import { synchronize, type SyncContext } from './syncEngine';
+import { synchronizeDevice, type SyncContext } from './syncEngine';
 
 const WRITE_DEBOUNCE_MS = 1000;
 const FIRST_RETRY_DELAY_MS = 2000;
@@ -74,7 +74,7 @@ export function startSyncScheduler(context: SyncContext, options: SchedulerOptio
     clearTimeout(retryTimer);
     status.setState({ isSyncing: true });
     try {
-      await synchronize(context, {
+      await synchronizeDevice(context, {
         failureCount,
         onReceived: (count) =>
           status.setState(({ receivedCount }) => ({ receivedCount: receivedCount + count })),

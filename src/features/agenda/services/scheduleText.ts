@@ -8,7 +8,7 @@ import {
 } from '@guidetally/domain/agenda/entries';
 import { getTimePart, type Day } from '@guidetally/domain/calendar';
 import type { Formatter } from '../../../shared/format/formatter';
-import { listFirstItems } from '../../../shared/format/phrases';
+import { listOverlapNames } from '../../../shared/format/phrases';
 
 export const EMPTY_AGENDA_MESSAGE = 'No entries – add a tour or template.';
 
@@ -35,5 +35,7 @@ export function describeTimeOnDay(
 
 /** Names what an item overlaps, or returns empty text. */
 export function describeOverlaps({ overlaps }: ScheduleItem): string {
-  return overlaps.length === 0 ? '' : `Overlaps ${listFirstItems(overlaps.map(getEntryTitle), 2)}`;
+  return overlaps.length === 0
+    ? ''
+    : `Overlaps ${listOverlapNames(overlaps.map(getEntryTitle), 2)}`;
 }

@@ -10,6 +10,7 @@ import { Page } from '../../../shared/components/layout/Page';
 import { ScrollColumn } from '../../../shared/components/layout/ScrollColumn';
 import { Section } from '../../../shared/components/layout/Section';
 import type { Reader } from '../../../shared/database/database';
+import { findToursInRange } from '../../../shared/database/entry.repository';
 import { formatCount } from '../../../shared/format/phrases';
 import { useAction } from '../../../shared/hooks/useAction';
 import { useLiveQuery } from '../../../shared/hooks/useLiveQuery';
@@ -18,7 +19,7 @@ import { useFormatter, usePorts, useSettings } from '../../../shared/hooks/useSe
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { StatementPreview } from '../components/StatementPreview';
 import { useOperatorDebt } from '../hooks/useOperatorDebt';
-import { findOperatorTours, type OperatorDebt } from '../services/earnings.repository';
+import type { OperatorDebt } from '../services/earnings.repository';
 import { renderStatementHtml } from '../services/statementHtml';
 
 interface StatementBuilderProps {
@@ -46,7 +47,7 @@ function StatementBuilder({ operatorId, operatorName, debt }: StatementBuilderPr
   const error = findRangeError(range);
 
   const findTours = useCallback(
-    async (reader: Reader) => (error ? [] : findOperatorTours(reader, operatorId, range)),
+    async (reader: Reader) => (error ? [] : findToursInRange(reader, range, operatorId)),
     [operatorId, range, error],
   );
   const tours = useLiveQuery(['tours'], findTours);

@@ -87,17 +87,3 @@ export function findPastTentativeTours(
     [now, limit],
   );
 }
-
-/** Returns an operator's tours within a range, in time order. */
-export function findOperatorTours(
-  reader: Reader,
-  operatorId: string,
-  { from, to }: DayRange,
-): Promise<Tour[]> {
-  return selectRecords(
-    reader,
-    'tours',
-    'INDEXED BY tours_by_start WHERE deleted = 0 AND start BETWEEN ? AND ? AND operatorId = ? ORDER BY start',
-    [getStartOfDay(from), getEndOfDay(to), operatorId],
-  );
-}

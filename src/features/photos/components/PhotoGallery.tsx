@@ -8,19 +8,19 @@ import { ListRow } from '../../../shared/components/ListRow';
 import { Sheet } from '../../../shared/components/overlay/Sheet';
 import { sizes, spacing } from '../../../shared/design/tokens';
 import { usePagedQuery } from '../../../shared/hooks/useLiveQuery';
-import type { PhotoIntake } from '../hooks/usePhotoIntake';
+import type { PhotoImport } from '../hooks/usePhotoImport';
 import { findPhotoItems, PHOTO_ITEM_TABLES } from '../services/photo.repository';
-import { IntakeStatus } from './IntakeStatus';
+import { PhotoImportStatus } from './PhotoImportStatus';
 import { PhotoTile } from './PhotoTile';
 
 const MIN_TILE_SIZE = 104;
 
 interface PhotoGalleryProps {
-  intake: PhotoIntake;
+  photoImport: PhotoImport;
 }
 
 /** The virtualised grid of thumbnails, and the ways to add to it. */
-export function PhotoGallery({ intake }: PhotoGalleryProps) {
+export function PhotoGallery({ photoImport }: PhotoGalleryProps) {
   const { width, fontScale } = useWindowDimensions();
   const { rows: items, loadMore } = usePagedQuery(PHOTO_ITEM_TABLES, findPhotoItems);
   const [isChoosingSource, setIsChoosingSource] = useState(false);
@@ -39,11 +39,13 @@ export function PhotoGallery({ intake }: PhotoGalleryProps) {
     <>
       <CardList
         // A new key returns the list to its top, where a new message appears.
-        key={String(intake.state.step === 'idle')}
+        key={String(photoImport.state.step === 'idle')}
         hasAddButton
         items={items && splitIntoChunks(items, columnCount)}
         getKey={([first]) => first?.photo.id ?? ''}
-        header={intake.state.step !== 'idle' && <IntakeStatus intake={intake} />}
+        header={
+          photoImport.state.step !== 'idle' && <PhotoImportStatus photoImport={photoImport} />
+        }
         renderCard={(row) => (
           <View style={styles.row}>
             {row.map((item) => (
@@ -61,7 +63,7 @@ export function PhotoGallery({ intake }: PhotoGalleryProps) {
           />
         }
       />
-      {intake.state.step !== 'adding' && (
+      {photoImport.state.step !== 'adding' && (
         <AddButton label="Add" color="purple" onPress={openSourceSheet} />
       )}
       {isChoosingSource && (
@@ -69,12 +71,12 @@ export function PhotoGallery({ intake }: PhotoGalleryProps) {
           <ListRow
             icon="camera-outline"
             title="Camera"
-            onPress={() => chooseSource(intake.takePhoto)}
+            onPress={() => chooseSource(photoImport.takePhoto)}
           />
           <ListRow
             icon="image-multiple-outline"
             title="Gallery"
-            onPress={() => chooseSource(intake.pickFromGallery)}
+            onPress={() => chooseSource(photoImport.pickFromGallery)}
           />
         </Sheet>
       )}

@@ -97,7 +97,7 @@ export async function readSpreadsheet(
       bookingStatus: readBookingStatus(row),
     };
 
-    // Counted before the amounts are read, so correcting one of two twin rows keeps both ids.
+    // Counted before the amounts are read, so correcting one of two equal rows keeps both ids.
     const identity = [
       tour.date,
       tour.meetingTime,

@@ -6,19 +6,19 @@ import { useAccount, usePorts } from '../../../shared/hooks/useServices';
 import type { PickedImage } from '../../../shared/ports';
 import { addPhoto } from '../services/photo.service';
 
-type IntakeState =
+type PhotoImportState =
   | { step: 'idle' }
   | { step: 'cameraDenied' }
   | { step: 'adding'; doneCount: number; totalCount: number }
   | { step: 'partlyFailed'; failedNames: string[] };
 
 /** Adds photos from the camera or gallery one by one. A bad file does not stop the others. */
-export function usePhotoIntake() {
+export function usePhotoImport() {
   const account = useAccount();
   const { camera } = usePorts();
   const showNotice = useShowNotice();
   const { runAction } = useAction('Couldn’t open the camera or gallery. Try again.');
-  const [state, setState] = useState<IntakeState>({ step: 'idle' });
+  const [state, setState] = useState<PhotoImportState>({ step: 'idle' });
 
   async function addImages(images: PickedImage[] | 'denied') {
     if (images === 'denied') return setState({ step: 'cameraDenied' });
@@ -40,4 +40,4 @@ export function usePhotoIntake() {
   };
 }
 
-export type PhotoIntake = ReturnType<typeof usePhotoIntake>;
+export type PhotoImport = ReturnType<typeof usePhotoImport>;

@@ -4,16 +4,16 @@ import { Callout } from '../../../shared/components/Callout';
 import { RatioBar } from '../../../shared/components/RatioBar';
 import { listFirstItems } from '../../../shared/format/phrases';
 import { usePorts } from '../../../shared/hooks/useServices';
-import type { PhotoIntake } from '../hooks/usePhotoIntake';
+import type { PhotoImport } from '../hooks/usePhotoImport';
 
-interface IntakeStatusProps {
-  intake: PhotoIntake;
+interface PhotoImportStatusProps {
+  photoImport: PhotoImport;
 }
 
 /** The progress of adding photos, or what went wrong with it. */
-export function IntakeStatus({
-  intake: { state, pickFromGallery, dismissMessage },
-}: IntakeStatusProps) {
+export function PhotoImportStatus({
+  photoImport: { state, pickFromGallery, dismissMessage },
+}: PhotoImportStatusProps) {
   const { openSystemSettings } = usePorts();
   switch (state.step) {
     case 'idle':

@@ -23,126 +23,126 @@ async function discardEditor(page) {
   await answerDialog(page, 'Discard');
 }
 
-/** Each walk opens a group of screens of a well-filled account, and calls `inspect` on every one. */
-export const SCREEN_WALKS = {
-  async agenda(page, inspect) {
+/** Each flow opens a group of screens of a well-filled account, and calls `inspectScreen` on every one. */
+export const SCREEN_FLOWS = {
+  async agenda(page, inspectScreen) {
     await expect(getTourCards(page).first()).toBeVisible();
-    await inspect('day');
+    await inspectScreen('day');
     await openTab(page, 'Week');
     await expect(page.getByTestId('week-block').first()).toBeVisible();
-    await inspect('week');
+    await inspectScreen('week');
     await openTab(page, 'Month');
     await expectText(page, /\d free days/);
-    await inspect('month');
+    await inspectScreen('month');
     await pressButton(page, /go to a date/);
-    await inspect('date jump');
+    await inspectScreen('date jump');
     await pressButton(page, 'Close');
     await pressButton(page, 'Free days');
     await expectText(page, 'Share as text');
-    await inspect('free days');
+    await inspectScreen('free days');
     await pressButton(page, 'Back');
     await pressButton(page, 'Search');
     await fillFields(page, { Search: 'coast' });
     await expectText(page, 'Past tours');
-    await inspect('search');
+    await inspectScreen('search');
   },
 
-  async editors(page, inspect) {
+  async editors(page, inspectScreen) {
     await pressButton(page, 'Add');
-    await inspect('add menu');
+    await inspectScreen('add menu');
     await pressButton(page, 'New tour');
     await pressButton(page, 'Save');
     await expectText(page, 'Enter a title.');
-    await inspect('tour errors');
+    await inspectScreen('tour errors');
     await pressButton(page, /^Operator: /);
-    await inspect('operator picker');
+    await inspectScreen('operator picker');
     await pressButton(page, 'New operator');
-    await inspect('new operator');
+    await inspectScreen('new operator');
     await pressButton(page, 'Close');
     await selectRadio(page, 'Weekly');
     await page.getByRole('checkbox', { name: 'Tuesday' }).click();
     await page.getByRole('checkbox', { name: 'Skip dates that clash' }).scrollIntoViewIfNeeded();
-    await inspect('repeat');
+    await inspectScreen('repeat');
     await pressButton(page, 'Cancel');
-    await inspect('discard dialog');
+    await inspectScreen('discard dialog');
     await answerDialog(page, 'Discard');
     await getTourCards(page).first().click();
     await expectText(page, 'Edit tour');
-    await inspect('tour editor');
+    await inspectScreen('tour editor');
     await page.getByTestId('live-pay').scrollIntoViewIfNeeded();
-    await inspect('tour pay');
+    await inspectScreen('tour pay');
     await pressButton(page, 'Booking status, tips and expenses');
     await selectRadio(page, 'Cancelled');
     await getButton(page, 'Add review').scrollIntoViewIfNeeded();
-    await inspect('tour extras');
+    await inspectScreen('tour extras');
     await discardEditor(page);
     await startEntry(page, 'Commitment');
     await selectRadio(page, 'Travel');
-    await inspect('commitment editor');
+    await inspectScreen('commitment editor');
     await discardEditor(page);
     await startEntry(page, 'From template');
     await expectText(page, 'Old Town Walk');
-    await inspect('template picker');
+    await inspectScreen('template picker');
   },
 
-  async earnings(page, inspect) {
+  async earnings(page, inspectScreen) {
     await openTab(page, 'Earnings');
     await expectText(page, 'Owed now');
-    await inspect('earnings');
+    await inspectScreen('earnings');
     await getButton(page, /^July: /).scrollIntoViewIfNeeded();
-    await inspect('year chart');
+    await inspectScreen('year chart');
     await getButton(page, 'Export July 2027 as CSV').scrollIntoViewIfNeeded();
-    await inspect('month totals');
+    await inspectScreen('month totals');
     await pressButton(page.getByTestId('owed-now'), /^North Quay/);
     await expectText(page, 'Mark paid');
-    await inspect('unpaid tours');
+    await inspectScreen('unpaid tours');
     await pressButton(page, 'Statement');
     await expectText(page, 'Print');
-    await inspect('statement');
+    await inspectScreen('statement');
     await pressButton(page, 'Back');
     await pressButton(page, 'Record payment');
     await fillFields(page, { Amount: '400' });
-    await inspect('record payment');
+    await inspectScreen('record payment');
   },
 
-  async reviews(page, inspect) {
+  async reviews(page, inspectScreen) {
     await openTab(page, 'Reviews and photos');
     await expectText(page, 'Family of four');
-    await inspect('reviews');
+    await inspectScreen('reviews');
     await pressButton(page, /Family of four/);
     await expectText(page, 'Edit review');
-    await inspect('review editor');
+    await inspectScreen('review editor');
     await pressButton(page, /^Tour: /);
-    await inspect('tour link');
+    await inspectScreen('tour link');
     await pressButton(page, 'Close');
     await pressButton(page, 'Cancel');
     await openTab(page, 'Photos');
     await expect(page.getByTestId('photo-thumbnail').first()).toBeVisible();
-    await inspect('photos');
+    await inspectScreen('photos');
     await getButton(page, /^Photo · /)
       .first()
       .click();
     await expect(page.getByTestId('full-photo')).toBeVisible();
-    await inspect('photo viewer');
+    await inspectScreen('photo viewer');
     await pressButton(page, 'Edit details');
     await expectText(page, 'Caption');
-    await inspect('photo editor');
+    await inspectScreen('photo editor');
   },
 
-  async settings(page, inspect) {
+  async settings(page, inspectScreen) {
     await page.context().setOffline(true);
     await openTab(page, 'Settings');
-    await inspect('settings offline');
+    await inspectScreen('settings offline');
     for (const [list, row] of [
       ['Templates', /^Market Tasting/],
       ['Operators', /^Lantern/],
     ]) {
       await openSetting(page, list);
       await expect(getButton(page, row)).toBeVisible();
-      await inspect(list);
+      await inspectScreen(list);
       await pressButton(page, row);
       await expectText(page, 'Pay type');
-      await inspect(`${list} editor`);
+      await inspectScreen(`${list} editor`);
       await pressButton(page, 'Cancel');
       await pressButton(page, 'Back');
     }
@@ -155,14 +155,14 @@ export const SCREEN_WALKS = {
       'Delete account',
     ]) {
       await openSetting(page, name);
-      await inspect(name);
+      await inspectScreen(name);
       await pressButton(page, 'Back');
     }
   },
 
-  async imports(page, inspect) {
+  async imports(page, inspectScreen) {
     await openSetting(page, 'Import');
-    await inspect('import');
+    await inspectScreen('import');
     await chooseFiles(page, 'Choose file', {
       name: 'season.csv',
       mimeType: 'text/csv',
@@ -171,9 +171,9 @@ export const SCREEN_WALKS = {
     await selectRadio(page, 'Day first');
     await selectRadio(page, 'Thousands');
     await expectText(page, '1 to add');
-    await inspect('spreadsheet preview');
+    await inspectScreen('spreadsheet preview');
     await getButton(page, /^Date: /).scrollIntoViewIfNeeded();
-    await inspect('spreadsheet columns');
+    await inspectScreen('spreadsheet columns');
     await pressButton(page, 'Cancel');
     await chooseFiles(page, 'Choose file', {
       name: 'work.ics',
@@ -181,6 +181,6 @@ export const SCREEN_WALKS = {
       buffer: Buffer.from(CALENDAR),
     });
     await expectText(page, 'Events by title');
-    await inspect('calendar preview');
+    await inspectScreen('calendar preview');
   },
 };
