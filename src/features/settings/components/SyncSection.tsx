@@ -7,6 +7,7 @@ import { ListRow } from '../../../shared/components/ListRow';
 import { useShowNotice } from '../../../shared/components/overlay/NoticeProvider';
 import { RecordRow } from '../../../shared/components/RecordRow';
 import type { Reader } from '../../../shared/database/database';
+import { requeueFailedUploads } from '../../../shared/database/photoFile.repository';
 import { findRejectedChanges, requeueRejected } from '../../../shared/database/queue.repository';
 import { useAction } from '../../../shared/hooks/useAction';
 import { useLiveQuery } from '../../../shared/hooks/useLiveQuery';
@@ -29,6 +30,7 @@ export function SyncSection() {
 
   async function syncNow() {
     await database.write(requeueRejected);
+    await database.write(requeueFailedUploads);
     if (!(await sync.syncNow())) showNotice('Couldn’t sync. Your changes are safe on this device.');
   }
 
